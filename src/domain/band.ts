@@ -1,5 +1,7 @@
 export type Band = 'strong' | 'neutral' | 'fade';
 
+export const BANDS: readonly Band[] = ['strong', 'neutral', 'fade'];
+
 export const STRONG_ABOVE = 65;
 export const FADE_BELOW = 40;
 

@@ -1,11 +1,7 @@
 import { firstInningResult } from './firstInning';
 import { isOver, isResumption } from './game';
 import { isScored, type Matchup, type ScoredMatchup } from './matchup';
-
-export interface Tally {
-    games: number;
-    noRun: number;
-}
+import { type Tally, tallyOf } from './tally';
 
 export type Banner =
     | { kind: 'plays'; plays: ScoredMatchup[] }
@@ -25,8 +21,7 @@ function isDoneForTheDay({ game }: Matchup): boolean {
 }
 
 function tally(matchups: Matchup[]): Tally {
-    const results = matchups.flatMap(({ game }) => firstInningResult(game) ?? []);
-    return { games: results.length, noRun: results.filter((result) => result === 'noRun').length };
+    return tallyOf(matchups.flatMap(({ game }) => firstInningResult(game) ?? []));
 }
 
 /** Up to three strong games that are not over; failing that the highest game left; on a finished day, how it went. */

@@ -2,7 +2,7 @@
 import { NEUTRAL_RUN_FACTOR } from './parks';
 import { NO_PITCHING, type PitchingLine } from './pitchers';
 import { BATTING_SIDE, type Half, PITCHING_SIDE, type Sides } from './sides';
-import type { BattingLine } from './teamSplits';
+import { type BattingLine, timesOnBase, timesUp } from './teamSplits';
 import { type Wind, windOutKph } from './wind';
 
 /** The part of a game's inputs that the chance reads: raw counts, however few. */
@@ -36,8 +36,6 @@ const TEMPERATURE_WEIGHT = -0.0077;
 const WIND_OUT_WEIGHT = -0.0017;
 
 const battersFaced = (line: PitchingLine): number => line.battersFaced;
-const timesOnBase = (line: BattingLine): number => line.hits + line.walks + line.hitByPitch;
-const timesUp = (line: BattingLine): number => line.atBats + line.walks + line.hitByPitch + line.sacFlies;
 
 const STARTER_RATES: Rate<PitchingLine>[] = [
     { events: (line) => line.strikeouts, trials: battersFaced, league: 0.22, prior: 100, weight: 2.9 },

@@ -16,7 +16,7 @@ function lacksBatting({ battingLoaded, teams }: GameInputs): boolean {
 }
 
 /** Stats that exist, and that the app does not have. */
-export function unloadedStats(inputs: GameInputs): Gap[] {
+function unloadedStats(inputs: GameInputs): Gap[] {
     const gaps: Gap[] = [];
     for (const side of SIDES) {
         if (inputs.starterIds[side] !== null && !inputs.starters[side]) gaps.push({ kind: 'starterNotLoaded', side });

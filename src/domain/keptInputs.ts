@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { type Game, hasBegun, starterIdsOf } from './game';
 import type { GameInputs } from './gameInputs';
-import { hasStatsOf, unloadedStats } from './gaps';
+import { hasStatsOf } from './gaps';
 import { roofOf } from './parks';
 import { bySide, SIDES, type Sides } from './sides';
 
@@ -15,6 +15,11 @@ export interface KeptInputs {
     /** The latest starter shown for each side, remembered while the schedule names none. */
     shownStarterIds: Sides<number | null>;
     starterChanged: boolean;
+}
+
+interface Load {
+    at: Date;
+    scheduleFailed: boolean;
 }
 
 /** Whole inputs have that morning's stats, the starters who took the mound and the roof as announced. */
@@ -40,10 +45,13 @@ function replaceInputs(game: Game, kept: KeptInputs | undefined, inputs: GameInp
  * What a game keeps after a load. Before first pitch the latest inputs replace the kept ones. From first pitch on, whole
  * inputs never change, and a game that had none takes the first whole ones that come.
  */
-export function keepInputs(game: Game, kept: KeptInputs | undefined, latest: GameInputs, now: Date): KeptInputs {
-    if (kept?.frozen) return kept;
-    if (kept && hasBegun(game) && areWhole(kept.inputs, game)) return { ...kept, frozen: true };
+export function keepInputs(game: Game, kept: KeptInputs | undefined, latest: GameInputs, load: Load): KeptInputs {
+    if (!kept) return replaceInputs(game, kept, latest, load.at);
+    if (kept.frozen) return kept;
+    if (hasBegun(game) && areWhole(kept.inputs, game)) return { ...kept, frozen: true };
     // The schedule can drop a rain-out's starters. Its card keeps the score that it had.
-    if (kept && game.status === 'postponed' && unloadedStats(kept.inputs).length === 0) return kept;
-    return replaceInputs(game, kept, latest, now);
+    if (game.status === 'postponed' && hasStatsOf(game.date, kept.inputs)) return kept;
+    // Without the schedule, a game past its start may have begun unseen.
+    if (load.scheduleFailed && load.at >= new Date(game.startTime)) return kept;
+    return replaceInputs(game, kept, latest, load.at);
 }

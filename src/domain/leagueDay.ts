@@ -28,9 +28,10 @@ export function daysBetween(from: Day, to: Day): number {
     return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
-/** Whether the day arrows reach this day. */
-export function isWithinReach(day: Day, today: Day): boolean {
-    return day >= shiftDay(today, -DAYS_BACK) && day <= shiftDay(today, DAYS_AHEAD);
+/** Whether this is one of the days that the arrows reach. It can be any text, as from a link. */
+export function isWithinReach(day: string, today: Day): boolean {
+    const ahead = daysBetween(today, day);
+    return ahead >= -DAYS_BACK && ahead <= DAYS_AHEAD && day === shiftDay(today, ahead);
 }
 
 export function seasonOf(period: Day | Month): number {

@@ -2,6 +2,7 @@ import { chanceOf, type LastSeason } from './chance';
 import { type Game, isResumption, starterIdsOf } from './game';
 import type { GameInputs } from './gameInputs';
 import { hasStatsOf } from './gaps';
+import { hasTooFewGames } from './halfFigures';
 import type { KeptInputs } from './keptInputs';
 import type { Day } from './leagueDay';
 import { NO_PITCHING, type Pitcher, type PitchingLine } from './pitchers';
@@ -85,4 +86,11 @@ export function matchupOf(game: Game, kept: KeptInputs | undefined, answers: Las
 
 export function isScored(matchup: Matchup): matchup is ScoredMatchup {
     return matchup.analysis !== null;
+}
+
+/** True in spring and the season's first days, when one notice can explain every incomplete score. */
+export function areMostClubsUnproven(matchups: Matchup[]): boolean {
+    const clubGames = matchups.filter(isScored).filter(({ game }) => game.stage === 'regular' || game.stage === 'spring');
+    const clubs = clubGames.flatMap(({ analysis }) => SIDES.map((side) => analysis.inputs.teams[side]));
+    return clubs.filter(hasTooFewGames).length > clubs.length / 2;
 }

@@ -20,6 +20,8 @@ export const NEUTRAL_RUN_FACTOR = 100;
 
 export const PARKS = parks as readonly Park[];
 
+export const PARK_FACTOR_SOURCE = 'Run factors are Baseball Savant’s, for 2024–2026. That of Sutter Health Park is an estimate.';
+
 export function parkOf({ venueId }: Pick<Game, 'venueId'>): Park | undefined {
     return PARKS.find((park) => park.venueId === venueId);
 }
@@ -34,4 +36,8 @@ export function roofOf(game: Game): Roof {
 /** A retractable roof counts as open only once the league says so. */
 export function letsWeatherIn(roof: Roof): boolean {
     return roof === 'openAir' || roof === 'open';
+}
+
+export function isShut(roof: Roof): boolean {
+    return roof === 'dome' || roof === 'closed';
 }

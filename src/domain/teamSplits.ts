@@ -44,6 +44,14 @@ export interface SeasonFigures {
 
 export const NO_BATTING: BattingLine = { atBats: 0, hits: 0, walks: 0, hitByPitch: 0, sacFlies: 0, totalBases: 0 };
 
+export function timesOnBase({ hits, walks, hitByPitch }: BattingLine): number {
+    return hits + walks + hitByPitch;
+}
+
+export function timesUp({ atBats, walks, hitByPitch, sacFlies }: BattingLine): number {
+    return atBats + walks + hitByPitch + sacFlies;
+}
+
 export function unrankedSplits(teamId: number, { season, batting, halves, fetchedAt }: SeasonFigures): TeamSplits {
     const own = batting?.find((team) => team.teamId === teamId) ?? { teamId, opsVsL: null, opsVsR: null, line: NO_BATTING };
     const record = teamFirstInnings(teamId, halves ?? []);
@@ -59,4 +67,8 @@ export function leagueSplits(figures: SeasonFigures): TeamSplits[] {
 
 export function opsAgainst(hand: Hand, team: Pick<TeamBatting, 'opsVsL' | 'opsVsR'>): number | null {
     return hand === 'L' ? team.opsVsL : team.opsVsR;
+}
+
+export function allowedRate({ gamesPlayed, firstInningAllowedGames }: TeamSplits): number | null {
+    return gamesPlayed ? firstInningAllowedGames / gamesPlayed : null;
 }

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Game } from './game';
-import { letsWeatherIn, type Park, parkOf, roofOf } from './parks';
+import { isShut, type Park, parkOf, roofOf } from './parks';
 
 export interface Weather {
     venueId: number;
@@ -35,8 +35,7 @@ function expectedStart(game: Game, slate: Game[]): number | null {
 export function firstPitchOf(game: Game, slate: Game[]): FirstPitch | null {
     const park = parkOf(game);
     const start = expectedStart(game, slate);
-    const roof = roofOf(game);
-    if (!park || start === null || !(letsWeatherIn(roof) || roof === 'unannounced')) return null;
+    if (!park || start === null || isShut(roofOf(game))) return null;
     const nearestHour = Math.round(start / millisecondsInHour) * millisecondsInHour;
     return { park, hour: new Date(nearestHour).toISOString() };
 }

@@ -1,0 +1,97 @@
+import { Refusal } from '../../utils/errors';
+import type { Day } from '../leagueDay';
+import { type DecimalMark, decimalMarkOf } from '../numberText';
+import type { WagerResult } from '../wager';
+import { MAX_WAGERS, MESSAGES, type Reading, readNote, readStake } from '../wagerLimits';
+import type { WagerTerms } from '../wagerTerms';
+import { readOddsCell, readPickCell, readResultCell, withoutCurrency } from './cells';
+import { type Field, unusedHeadings } from './columns';
+import { dateReader } from './dates';
+import { type NamedGame, readNamedGame } from './namedGame';
+import { readSheet, type Sheet, type SheetRow } from './sheet';
+import { unguardText } from './textGuard';
+
+/** A row that reads as a wager, and is yet to be matched to a game. */
+export interface WagerRow {
+    row: number;
+    day: Day;
+    game: NamedGame;
+    terms: Omit<WagerTerms, 'override'>;
+    result: WagerResult | null;
+    setByHand: boolean;
+}
+
+export interface RefusedRow {
+    row: number;
+    /** Reads on from "Row 3: ". */
+    reason: string;
+}
+
+export interface WagerFile {
+    rows: WagerRow[];
+    refused: RefusedRow[];
+    unusedColumns: string[];
+}
+
+/** What only the whole file can tell about any one of its cells. */
+interface Conventions {
+    readDate: (text: string) => Reading<Day>;
+    decimalMark: DecimalMark | null;
+}
+
+// No date, game, pick or number is longer. The cut keeps a stray paragraph out of the patterns and the messages.
+const LONGEST_CELL = 100;
+
+function cellOf({ columns }: Sheet, { cells }: SheetRow, field: Field): string {
+    const text = unguardText(cells[columns[field] ?? -1] ?? '');
+    return field === 'note' ? text : text.slice(0, LONGEST_CELL).normalize('NFKC');
+}
+
+function readRow(sheet: Sheet, row: SheetRow, { readDate, decimalMark }: Conventions): Reading<WagerRow> {
+    const cell = (field: Field): string => cellOf(sheet, row, field);
+    if (row.cells.slice(sheet.header.length).some((extra) => extra !== '')) {
+        return { problem: 'it has more cells than the header. Put quotation marks around a cell that holds the separator.' };
+    }
+
+    const day = readDate(cell('date'));
+    if ('problem' in day) return day;
+    const pick = readPickCell(cell('pick'));
+    if ('problem' in pick) return pick;
+    const odds = readOddsCell(cell('odds'));
+    if ('problem' in odds) return { problem: `odds are ${cell('odds') || 'missing'}. ${odds.problem}.` };
+    const stake = readStake(withoutCurrency(cell('stake')), decimalMark);
+    if ('problem' in stake) return { problem: `the stake is ${cell('stake') || 'missing'}. ${stake.problem}.` };
+    const note = readNote(cell('note'));
+    if ('problem' in note) return { problem: `the note is too long. ${note.problem}.` };
+
+    const clubs = cell('away') && cell('home') ? `${cell('away')} @ ${cell('home')}` : cell('game');
+    return {
+        value: {
+            row: row.number,
+            day: day.value,
+            game: readNamedGame(clubs, cell('gameNumber'), cell('gameId')),
+            terms: { pick: pick.value, oddsAmerican: odds.value, stake: stake.value, note: note.value },
+            result: readResultCell(cell('status')),
+            setByHand: /^(yes|true)$/i.test(cell('setByHand')),
+        },
+    };
+}
+
+/** Throws a `Refusal` when the file as a whole cannot be read. A bad row is listed, and does not stop the others. */
+export function readWagerFile(text: string): WagerFile {
+    const sheet = readSheet(text);
+    if (sheet.rows.length === 0) throw new Refusal('The file has a header and no wagers.');
+    if (sheet.rows.length > MAX_WAGERS) throw new Refusal(MESSAGES.fileTooLong);
+
+    const conventions: Conventions = {
+        readDate: dateReader(sheet.rows.map((row) => ({ row: row.number, text: cellOf(sheet, row, 'date') }))),
+        decimalMark: decimalMarkOf(sheet.rows.map((row) => withoutCurrency(cellOf(sheet, row, 'stake')))),
+    };
+    const file: WagerFile = { rows: [], refused: [], unusedColumns: unusedHeadings(sheet.header, sheet.columns) };
+    for (const row of sheet.rows) {
+        const reading = readRow(sheet, row, conventions);
+        if ('value' in reading) file.rows.push(reading.value);
+        else file.refused.push({ row: row.number, reason: reading.problem });
+    }
+    return file;
+}
