@@ -1,0 +1,1 @@
+export { MatchupPage as default } from '../../../src/components/matchup/MatchupPage';

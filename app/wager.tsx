@@ -1,0 +1,1 @@
+export { WagerSheet as default } from '../src/components/wagerForm/WagerSheet';

@@ -1,0 +1,43 @@
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { useSingleRun } from '../../hooks/useSingleRun';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { loadLeagueTable, selectLeagueTable } from '../../state/trends/leagueTable';
+import { localDateAndTime } from '../../utils/formatDates';
+import { ActionButton } from '../common/ActionButton';
+import { Notice } from '../common/Notice';
+import { Spinner } from '../common/Spinner';
+import { Vacancy } from '../common/Vacancy';
+import { TeamsTable } from './TeamsTable';
+
+export function TeamsView(): ReactNode {
+    const dispatch = useAppDispatch();
+    const table = useAppSelector(selectLeagueTable);
+    const { isRunning, run } = useSingleRun();
+    useFocusEffect(useCallback(() => void dispatch(loadLeagueTable()), [dispatch]));
+
+    if (table === 'loading') return <Spinner label="Loading the season" />;
+    if (table === 'failed') {
+        return (
+            <Vacancy title="The season could not be loaded" text="Check your connection and try again.">
+                <ActionButton
+                    kind="outlined"
+                    label="Try again"
+                    busy={isRunning}
+                    onPress={() => run(() => dispatch(loadLeagueTable()))}
+                />
+            </Vacancy>
+        );
+    }
+    return (
+        <>
+            {table.lastUpdated !== null && (
+                <Notice icon="cloud-off-outline" title={`Last updated ${localDateAndTime(table.lastUpdated)}`} />
+            )}
+            {table.isLastSeason && (
+                <Notice lines={[`This is last season, ${table.season}. New figures start after Opening Day.`]} />
+            )}
+            <TeamsTable {...table} />
+        </>
+    );
+}
