@@ -1,6 +1,7 @@
 // Draws the app's icons and its splash image from assets/icon.svg.
 import { readFile } from 'node:fs/promises';
-import { chromium } from 'playwright-core';
+import { launchChromium } from './chromium';
+import { runCommand } from './command';
 
 const SIDE = 1024;
 
@@ -17,9 +18,9 @@ const STYLES_BY_FILE = {
     'assets/monochrome-icon.png': [NO_GROUND, IN_SAFE_ZONE, ONE_COLOUR],
 };
 
-async function drawIcons(): Promise<void> {
+runCommand(async () => {
     const svg = await readFile('assets/icon.svg', 'utf8');
-    const browser = await chromium.launch({ channel: 'chrome', executablePath: process.env.CHROME_PATH });
+    const browser = await launchChromium();
     const page = await browser.newPage({ viewport: { width: SIDE, height: SIDE } });
     for (const [path, styles] of Object.entries(STYLES_BY_FILE)) {
         await page.setContent(`<style>body { margin: 0 } svg { display: block } ${styles.join(' ')}</style>${svg}`);
@@ -27,6 +28,4 @@ async function drawIcons(): Promise<void> {
         console.log(path);
     }
     await browser.close();
-}
-
-void drawIcons();
+});
