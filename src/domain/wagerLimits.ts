@@ -52,8 +52,8 @@ export function readStake(text: string, mark: DecimalMark | null = null): Readin
         return { problem: `Write the stake as ${withComma} or as ${withPoint.toFixed(2)}` };
 
     const value = mark === ',' ? (withComma ?? withPoint) : (withPoint ?? withComma);
-    if (value === null) return { problem: MESSAGES.stakeNumber };
-    if (value <= 0) return { problem: MESSAGES.stakeTooSmall };
+    if (value === null && text.trim() !== '') return { problem: MESSAGES.stakeNumber };
+    if (value === null || value <= 0) return { problem: MESSAGES.stakeTooSmall };
     return value > MAX_STAKE ? { problem: MESSAGES.stakeTooLarge } : { value };
 }
 

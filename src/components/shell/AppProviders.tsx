@@ -3,7 +3,6 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
-import { FlashProvider } from '../../hooks/useFlash';
 import { useKeepCurrent } from '../../hooks/useKeepCurrent';
 import type { Services } from '../../services/services';
 import { createStore } from '../../state/createStore';
@@ -11,6 +10,7 @@ import { restoreApp } from '../../state/lifecycle';
 import { FONT_FILES } from '../../styles/typography';
 import { GLYPH_FONT_FILE } from '../common/Glyph';
 import { UnsavedFormsProvider } from '../wagerForm/UnsavedForms';
+import { FlashProvider } from './FlashProvider';
 import { Themed } from './Themed';
 
 interface Props extends PropsWithChildren {

@@ -39,8 +39,8 @@ export function EditWager({ wager }: { wager: Wager }): ReactNode {
             <Segments title="Status" labels={STATUS_CHOICES} value={status.value} onChange={status.onChange} />
             <Caption>
                 {status.value === 'automatic'
-                    ? 'It settles from the final score.'
-                    : 'It stays as you set it until you choose Auto.'}
+                    ? 'The status settles itself when the game ends.'
+                    : 'The status stays as you set it until you choose Auto.'}
             </Caption>
             <Problem text={state.problem} />
             <Pair>

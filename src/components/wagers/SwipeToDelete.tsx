@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { CARD_RADIUS } from '../../styles/metrics';
@@ -8,14 +8,21 @@ import { Glyph } from '../common/Glyph';
 import { Tappable } from '../common/Tappable';
 
 interface Props extends PropsWithChildren {
+    label: string;
+    onPress: () => void;
     onDelete: () => void;
 }
 
-export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
+const ROW_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+export function SwipeToDelete({ label, onPress, onDelete, children }: Props): ReactNode {
     const { loss } = usePalette();
+    const [isSwiped, setIsSwiped] = useState(false);
     return (
         <ReanimatedSwipeable
             overshootRight={false}
+            onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+            onSwipeableClose={() => setIsSwiped(false)}
             renderRightActions={(_progress, _translation, { close }) => (
                 // A screen reader has the row's own Delete action.
                 <Tappable
@@ -31,7 +38,16 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
                 </Tappable>
             )}
         >
-            {children}
+            {/* Letting go of a swipe is not a tap on the row. */}
+            <Tappable
+                aria-label={label}
+                disabled={isSwiped}
+                onPress={onPress}
+                accessibilityActions={ROW_ACTIONS}
+                onAccessibilityAction={onDelete}
+            >
+                {children}
+            </Tappable>
         </ReanimatedSwipeable>
     );
 }

@@ -15,7 +15,6 @@ import { Panel } from '../common/Panel';
 import { Row } from '../common/Row';
 import { signColor } from '../common/signColor';
 import { Tag } from '../common/Tag';
-import { Tappable } from '../common/Tappable';
 import { FirstInningMark } from '../slate/FirstInningMark';
 import { firstInningText } from '../slate/gameWords';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -26,15 +25,21 @@ interface Props {
     onDelete: () => void;
 }
 
-const ROW_ACTIONS = [{ name: 'delete', label: 'Delete' }];
-
 export function WagerLine({ wager, onDelete }: Props): ReactNode {
     const isPro = useAppSelector(selectIsPro);
     const details = wagerDetails(wager, useAppSelector(selectOddsFormat), useAppSelector(selectToday));
-    const openGame = useAppSelector((state) => (wager.status === 'pending' ? selectGameOf(state, wager) : undefined));
+    const pendingGame = useAppSelector((state) => (wager.status === 'pending' ? selectGameOf(state, wager) : undefined));
     const amount = wager.profit === null ? `to win ${figure(winningsOf(wager), 2)}` : signedFigure(wager.profit, 2);
     const status = dotted(STATUS_NAMES[wager.status], wager.overridden && 'set by you');
-    const label = spoken(wager.gameLabel, wager.pick, details, status, amount, openGame && firstInningText(openGame), wager.note);
+    const label = spoken(
+        wager.gameLabel,
+        wager.pick,
+        details,
+        status,
+        amount,
+        pendingGame && firstInningText(pendingGame),
+        wager.note
+    );
 
     const card = (
         <Panel style={styles.card}>
@@ -51,9 +56,9 @@ export function WagerLine({ wager, onDelete }: Props): ReactNode {
                 <Caption>{details}</Caption>
                 <Caption>{status}</Caption>
             </Row>
-            {openGame && (
+            {pendingGame && (
                 <Row>
-                    <FirstInningMark game={openGame} />
+                    <FirstInningMark game={pendingGame} />
                 </Row>
             )}
             {wager.note !== '' && <Caption color="text">{wager.note}</Caption>}
@@ -70,15 +75,13 @@ export function WagerLine({ wager, onDelete }: Props): ReactNode {
     return (
         <View style={styles.line}>
             {/* The list reuses its rows. The key keeps one wager's open swipe from passing to another. */}
-            <SwipeToDelete key={wager.id} onDelete={onDelete}>
-                <Tappable
-                    aria-label={label}
-                    accessibilityActions={ROW_ACTIONS}
-                    onAccessibilityAction={onDelete}
-                    onPress={() => router.navigate({ pathname: '/wager', params: { id: wager.id } })}
-                >
-                    {card}
-                </Tappable>
+            <SwipeToDelete
+                key={wager.id}
+                label={label}
+                onPress={() => router.navigate({ pathname: '/wager', params: { id: wager.id } })}
+                onDelete={onDelete}
+            >
+                {card}
             </SwipeToDelete>
         </View>
     );
