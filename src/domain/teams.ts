@@ -18,7 +18,7 @@ const CODE_LENGTH = 3;
 const teamsById = new Map(TEAMS.map((team) => [team.teamId, team]));
 
 function codeFrom(name: string): string {
-    const words = name.split(' ');
+    const words = name.replace(' All-Stars', '').split(' ');
     const letters = words.length > 1 ? words.map((word) => word.charAt(0)).join('') : name;
     return letters.slice(0, CODE_LENGTH).toUpperCase();
 }

@@ -57,6 +57,11 @@ export function readStake(text: string, mark: DecimalMark | null = null): Readin
     return value > MAX_STAKE ? { problem: MESSAGES.stakeTooLarge } : { value };
 }
 
+/** Text that `readStake` reads back exactly. "1.125" could be a thousand and more, so it gets a fourth decimal. */
+export function writeStake(stake: number): string {
+    return 'value' in readStake(String(stake)) ? String(stake) : stake.toFixed(4);
+}
+
 export function readNote(text: string): Reading<string> {
     // Import takes NUL and U+FFFD as signs of a file that is not UTF-8, so a note must not carry them into an export.
     const value = text

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { OddsFormat } from '../../domain/odds';
 import type { Wager, WagerPick, WagerResult } from '../../domain/wager';
-import { type Reading, readNote, readOdds, readStake } from '../../domain/wagerLimits';
+import { type Reading, readNote, readOdds, readStake, writeStake } from '../../domain/wagerLimits';
 import type { WagerTerms } from '../../domain/wagerTerms';
 import { oddsFieldText } from '../common/OddsField';
 
@@ -14,17 +14,12 @@ export interface FormValues {
     status: WagerResult | 'automatic';
 }
 
-/** "1.125" could be read as a thousand and more, so it gets a fourth decimal. */
-function stakeFieldText(stake: number): string {
-    return 'value' in readStake(String(stake)) ? String(stake) : stake.toFixed(4);
-}
-
 export function formValuesOf(start: Partial<Wager>, format: OddsFormat): FormValues {
     const { pick = 'NRFI', oddsAmerican, stake, note = '', status = 'pending', overridden } = start;
     return {
         pick,
         odds: oddsFieldText(oddsAmerican, format),
-        stake: stake === undefined ? '' : stakeFieldText(stake),
+        stake: stake === undefined ? '' : writeStake(stake),
         note,
         status: overridden && status !== 'pending' ? status : 'automatic',
     };

@@ -5,8 +5,8 @@ import type { WagerPick, WagerResult } from '../wager';
 import { type Reading, readOdds } from '../wagerLimits';
 
 const PICKS: [WagerPick, RegExp][] = [
-    ['NRFI', /^(nrfi|no|noruns?(inthe)?((first|1st)(inning)?)?|u(nder)?0?5)$/],
-    ['YRFI', /^(yrfi|yes|(yes)?runs?(inthe)?((first|1st)(inning)?)?|o(ver)?0?5)$/],
+    ['NRFI', /^(nrfi|no|noruns?(inthe)?((first|1st)(inning)?)?|u(nder)?0?[.,]5)$/],
+    ['YRFI', /^(yrfi|yes|(yes)?runs?(inthe)?((first|1st)(inning)?)?|o(ver)?0?[.,]5)$/],
 ];
 
 // "P" is left out, since it stands for both push and pending. The schedule settles such a row either way.
@@ -24,7 +24,7 @@ const ACCOUNTING_MINUS = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 const CURRENCY_OR_UNITS = /[$€£¥]|usd|cad|eur|gbp|units?$|u$/gi;
 
 function meaningOf<Meaning>(text: string, spellings: [Meaning, RegExp][]): Meaning | null {
-    const letters = text.toLowerCase().replace(/[^a-z\d]/g, '');
+    const letters = text.toLowerCase().replace(/[^a-z\d.,]|[.,](?!\d)/g, '');
     return spellings.find(([, spelling]) => spelling.test(letters))?.[0] ?? null;
 }
 

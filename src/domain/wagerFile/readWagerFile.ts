@@ -37,6 +37,8 @@ export interface WagerFile {
 interface Conventions {
     readDate: (text: string) => Reading<Day>;
     decimalMark: DecimalMark | null;
+    /** How many cells a row has: as many as the header, or more if every row ends in a spare separator. */
+    width: number;
 }
 
 // No date, game, pick or number is longer. The cut keeps a stray paragraph out of the patterns and the messages.
@@ -47,9 +49,9 @@ function cellOf({ columns }: Sheet, { cells }: SheetRow, field: Field): string {
     return field === 'note' ? text : text.slice(0, LONGEST_CELL).normalize('NFKC');
 }
 
-function readRow(sheet: Sheet, row: SheetRow, { readDate, decimalMark }: Conventions): Reading<WagerRow> {
+function readRow(sheet: Sheet, row: SheetRow, { readDate, decimalMark, width }: Conventions): Reading<WagerRow> {
     const cell = (field: Field): string => cellOf(sheet, row, field);
-    if (row.cells.slice(sheet.header.length).some((extra) => extra !== '')) {
+    if (row.cells.length > width || row.cells.slice(sheet.header.length).some((extra) => extra !== '')) {
         return { problem: 'it has more cells than the header. Put quotation marks around a cell that holds the separator.' };
     }
 
@@ -86,6 +88,7 @@ export function readWagerFile(text: string): WagerFile {
     const conventions: Conventions = {
         readDate: dateReader(sheet.rows.map((row) => ({ row: row.number, text: cellOf(sheet, row, 'date') }))),
         decimalMark: decimalMarkOf(sheet.rows.map((row) => withoutCurrency(cellOf(sheet, row, 'stake')))),
+        width: Math.max(sheet.header.length, Math.min(...sheet.rows.map(({ cells }) => cells.length))),
     };
     const file: WagerFile = { rows: [], refused: [], unusedColumns: unusedHeadings(sheet.header, sheet.columns) };
     for (const row of sheet.rows) {

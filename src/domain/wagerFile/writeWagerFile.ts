@@ -1,5 +1,6 @@
 import { unparse } from 'papaparse';
 import type { Wager } from '../wager';
+import { writeStake } from '../wagerLimits';
 import { guardText } from './textGuard';
 
 // Without it Excel reads the file in the computer's old code page, and garbles notes.
@@ -12,7 +13,7 @@ export function writeWagerFile(wagers: Wager[]): string {
         'Game number': wager.gameNumber,
         Pick: wager.pick,
         Odds: wager.oddsAmerican,
-        Stake: wager.stake,
+        Stake: writeStake(wager.stake),
         Status: wager.status,
         'Set by hand': wager.overridden ? 'yes' : '',
         Profit: wager.profit,
