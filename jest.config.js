@@ -38,6 +38,11 @@ module.exports = {
                 `/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`,
                 ...expoPreset.transformIgnorePatterns.slice(1),
             ],
+            // As Metro does. The package's compiled copy has lost some of its worklets.
+            moduleNameMapper: {
+                '^react-native-gesture-handler/ReanimatedSwipeable$':
+                    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+            },
             setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
         },
     ],

@@ -9,3 +9,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 2000 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+// The router's test library puts this mock in Reanimated's place, and it lacks the hook.
+jest.mock('react-native-reanimated/mock', () => ({
+    ...jest.requireActual('react-native-reanimated/mock'),
+    useReducedMotion: () => false,
+}));
