@@ -1,5 +1,5 @@
 import type { Day } from './leagueDay';
-import { BATTING_SIDE, HALVES, PITCHING_SIDE, type Sides } from './sides';
+import type { Sides } from './sides';
 
 /** The first inning of one finished regular-season game. */
 export interface PlayedFirstInning {
@@ -47,16 +47,15 @@ const RECENT_STARTS = 5;
 /** Both halves of every game finished before the day, oldest first. A game listed twice counts once, on the later day. */
 export function halvesBefore(day: Day, played: PlayedFirstInning[]): PlayedHalf[] {
     const lastListings = new Map(played.map((game) => [game.gamePk, game]));
-    return [...lastListings.values()]
-        .filter((game) => game.date < day)
-        .flatMap(({ teamIds, starterIds, runs }) =>
-            HALVES.map((half) => ({
-                battingTeamId: teamIds[BATTING_SIDE[half]],
-                pitchingTeamId: teamIds[PITCHING_SIDE[half]],
-                starterId: starterIds[PITCHING_SIDE[half]],
-                runs: runs[BATTING_SIDE[half]],
-            }))
+    const halves: PlayedHalf[] = [];
+    for (const { date, teamIds, starterIds, runs } of lastListings.values()) {
+        if (date >= day) continue;
+        halves.push(
+            { battingTeamId: teamIds.away, pitchingTeamId: teamIds.home, starterId: starterIds.home, runs: runs.away },
+            { battingTeamId: teamIds.home, pitchingTeamId: teamIds.away, starterId: starterIds.away, runs: runs.home }
         );
+    }
+    return halves;
 }
 
 function countScoring(halves: PlayedHalf[]): number {

@@ -1,3 +1,4 @@
+import { groupBy } from '../utils/groupBy';
 import { type PlayedHalf, type TeamFirstInnings, teamFirstInnings } from './firstInningRecords';
 import type { Hand } from './pitchers';
 import { TEAMS } from './teams';
@@ -60,7 +61,13 @@ export function unrankedSplits(teamId: number, { season, batting, halves, fetche
 
 /** All 30 clubs, ranked by how often they score in the first. */
 export function leagueSplits(figures: SeasonFigures): TeamSplits[] {
-    const clubs = TEAMS.map(({ teamId }) => unrankedSplits(teamId, figures));
+    // Sorted out once, so that each club reads its own games and not the whole season's.
+    const batted = groupBy(figures.halves ?? [], (half) => half.battingTeamId);
+    const pitched = groupBy(figures.halves ?? [], (half) => half.pitchingTeamId);
+    const clubs = TEAMS.map(({ teamId }) => {
+        const halves = figures.halves && [...(batted.get(teamId) ?? []), ...(pitched.get(teamId) ?? [])];
+        return unrankedSplits(teamId, { ...figures, halves });
+    });
     const rankOf = (rate: number): number => 1 + clubs.filter((other) => (other.firstInningRate ?? 0) > rate).length;
     return clubs.map((club) => ({ ...club, firstInningRank: club.firstInningRate === null ? null : rankOf(club.firstInningRate) }));
 }

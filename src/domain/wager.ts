@@ -1,3 +1,4 @@
+import { groupBy } from '../utils/groupBy';
 import { firstInningResult } from './firstInning';
 import type { Game } from './game';
 import type { Day } from './leagueDay';
@@ -52,11 +53,15 @@ export function isOnGame(wager: Wager, game: Game): boolean {
     return wager.gamePk === game.gamePk && wager.gameDate === game.date;
 }
 
+function compareText(a: string, b: string): number {
+    return Number(a > b) - Number(a < b);
+}
+
 /** By the game's date, then by when the wager was logged. */
-export function newestFirst(a: Wager, b: Wager): number {
-    if (a.gameDate !== b.gameDate) return a.gameDate > b.gameDate ? -1 : 1;
-    if (a.createdAt !== b.createdAt) return a.createdAt > b.createdAt ? -1 : 1;
-    return 0;
+export function newestFirst(wagers: Wager[]): Wager[] {
+    // A log has far fewer days than wagers, so the days are sorted and then each day's few.
+    const days = [...groupBy(wagers, ({ gameDate }) => gameDate)].sort(([a], [b]) => compareText(a, b));
+    return days.flatMap(([, ofDay]) => ofDay.sort((a, b) => compareText(a.createdAt, b.createdAt))).reverse();
 }
 
 /** A wager settles only when its game is final, though the first inning is decided hours earlier. */

@@ -11,7 +11,7 @@ export interface KeyValueStorage {
     multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-export type SecureStorage = Pick<KeyValueStorage, 'getItem' | 'setItem'>;
+type SecureStorage = Pick<KeyValueStorage, 'getItem' | 'setItem'>;
 
 export interface NetworkService {
     isOnline(): Promise<boolean>;

@@ -3,7 +3,7 @@ import { NEUTRAL_RUN_FACTOR } from '../domain/parks';
 import type { Units } from '../domain/preferences';
 import { roundHalfUp } from '../domain/rounding';
 
-export const MINUS = '−';
+const MINUS = '−';
 export const NO_FIGURE = '—';
 
 export const KPH_PER_MPH = 1.609344;

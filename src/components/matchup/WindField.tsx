@@ -30,7 +30,6 @@ export function WindField({ wind, icon }: Props): ReactNode {
                 <Path d={DIAMOND} fill={grass} stroke={chalk} strokeWidth={1.5} />
                 {wind && (
                     <Path
-                        testID="wind-arrow"
                         d={ARROW}
                         transform={`rotate(${wind.fieldAngle} ${ARROW_MIDDLE})`}
                         fill="none"

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CacheEntries, CacheEntry, CacheKey } from './cacheEntries';
 
-export interface CacheState {
+interface CacheState {
     entries: CacheEntries;
     /** Why the latest try at a request failed, until one succeeds. */
     failures: Record<CacheKey, string>;

@@ -9,12 +9,16 @@ import { selectPages } from './ledgerSlice';
 /** Newest first. */
 export const selectWagers: (state: RootState) => Wager[] = createSelector([selectPages], (pages) => {
     const inStoredOrder = [...pages].sort((a, b) => a.number - b.number).flatMap(({ wagers }) => wagers);
-    return inStoredOrder.reverse().sort(newestFirst);
+    return newestFirst(inStoredOrder);
 });
 
 export const selectWagersOn: (state: RootState, day: Day) => Wager[] = createSelector(
     [selectWagers, (_state: RootState, day: Day) => day],
     (wagers, day) => wagers.filter(({ gameDate }) => gameDate === day)
+);
+
+export const selectPendingWagers: (state: RootState) => Wager[] = createSelector([selectWagers], (wagers) =>
+    wagers.filter(({ status }) => status === 'pending')
 );
 
 export function selectWager(state: RootState, id: string): Wager | undefined {

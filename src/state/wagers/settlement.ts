@@ -4,17 +4,18 @@ import { isOnGame, statusFromGame, type Wager, withProfit } from '../../domain/w
 import { selectToday } from '../slate/slateSlice';
 import type { AppThunk } from '../thunk';
 import { pagesAfterRevising } from './ledgerPages';
-import { selectGameOf, selectWagers } from './ledgerSelectors';
+import { selectGameOf, selectPendingWagers } from './ledgerSelectors';
 import { writePages } from './ledgerStorage';
 import { monthlyRanges } from './schedule';
 
 function settleFrom(gameOf: (wager: Wager) => Game | undefined): AppThunk {
-    return async (dispatch, _getState, { now }) => {
+    return async (dispatch, getState, { now }) => {
         const settle = (wager: Wager): Wager => {
             const game = wager.status === 'pending' ? gameOf(wager) : undefined;
             const status = game ? statusFromGame(wager.pick, game) : wager.status;
             return status === wager.status ? wager : withProfit({ ...wager, status, updatedAt: now().toISOString() });
         };
+        if (selectPendingWagers(getState()).every((wager) => settle(wager) === wager)) return;
         await dispatch(writePages((ledger) => pagesAfterRevising(ledger, settle))).catch(() => undefined);
     };
 }
@@ -28,7 +29,7 @@ export function settleWagers(): AppThunk {
     return async (dispatch, getState, { stats }) => {
         await dispatch(settleFromCache());
         const today = selectToday(getState());
-        const overdue = selectWagers(getState()).filter(({ status, gameDate }) => status === 'pending' && gameDate < today);
+        const overdue = selectPendingWagers(getState()).filter(({ gameDate }) => gameDate < today);
         for (const { from, to } of monthlyRanges(overdue.map(({ gameDate }) => gameDate))) {
             const games = await stats.getGames(from, to).catch(() => []);
             await dispatch(settleFrom((wager) => games.find((game) => isOnGame(wager, game))));
