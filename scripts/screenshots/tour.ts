@@ -4,7 +4,7 @@ const WHOLE_GAME = 2250;
 
 async function asFreeUser(phone: PreviewPhone): Promise<void> {
     await phone.shoot('today', 'Score over 65');
-    await phone.tap(/^Red Sox at Mariners/);
+    await phone.tap(/^Top play: BOS at SEA/);
     await phone.shoot('game-free', 'Why this game scores');
     await phone.tap('Back');
     await phone.openTab('Wagers');

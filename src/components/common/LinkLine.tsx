@@ -14,7 +14,7 @@ export interface LinkLineProps extends Pick<AppTextProps, 'align' | 'variant'> {
 export function LinkLine({ lead, link, url, align, variant = 'small' }: LinkLineProps): ReactNode {
     const openLink = useOpenLink();
     return (
-        <Tappable role="link" onPress={() => openLink(url)}>
+        <Tappable role="link" onPress={() => openLink(url)} style={styles.line}>
             <Caption variant={variant} align={align}>
                 {lead}{' '}
                 <Caption variant={variant} style={styles.link}>
@@ -26,5 +26,6 @@ export function LinkLine({ lead, link, url, align, variant = 'small' }: LinkLine
 }
 
 const styles = StyleSheet.create({
+    line: { paddingVertical: 12 },
     link: { textDecorationLine: 'underline' },
 });

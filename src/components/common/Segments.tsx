@@ -27,7 +27,7 @@ export function Segments<Value extends string>({ title, labels, value, onChange 
                     onPress={() => onChange(option)}
                     style={[flexDirection === 'row' && styles.even, { backgroundColor: option === value ? tint : card }]}
                 >
-                    <AppText bold={option === value} align="center">
+                    <AppText bold={option === value} align="center" maxFontSizeMultiplier={1.7}>
                         {label}
                     </AppText>
                 </Tappable>

@@ -29,5 +29,5 @@ export function TextButton({ label, onPress, icon, color = 'primary', inline }: 
 }
 
 const styles = StyleSheet.create({
-    inline: { marginVertical: -11 },
+    inline: { marginVertical: -11, paddingVertical: 11 },
 });

@@ -28,7 +28,7 @@ export function TopBar({ title, subtitle, left, right }: Props): ReactNode {
                         {title}
                     </AppText>
                     {subtitle !== undefined && (
-                        <Caption color="onHeaderDim" align={align}>
+                        <Caption color="onHeaderDim" align={align} maxFontSizeMultiplier={1.4}>
                             {subtitle}
                         </Caption>
                     )}

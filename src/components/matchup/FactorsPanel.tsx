@@ -10,7 +10,7 @@ import { type Wind, windDirection } from '../../domain/wind';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUnits } from '../../state/preferences/preferencesSlice';
-import { figure, opsText, percent, signedFigure, speedFigure } from '../../utils/formatNumbers';
+import { figure, NO_FIGURE, opsText, percent, signedFigure, speedFigure } from '../../utils/formatNumbers';
 import { AppText, Caption } from '../common/AppText';
 import { Panel, Well } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
@@ -34,7 +34,7 @@ function valueText({ key, value }: Factor, wind: Wind | null, units: Units): str
         ops: opsText(value),
         firstInningRate: percent(value),
         runFactor: figure(value),
-        windOutKph: wind ? `${speedFigure(wind.speedKph, units)} ${windDirection(wind)}` : 'None',
+        windOutKph: wind ? `${speedFigure(wind.speedKph, units)} ${windDirection(wind)}` : NO_FIGURE,
     }[key];
 }
 

@@ -28,7 +28,7 @@ function Club({ game, side }: { game: Game; side: Side }): ReactNode {
             </AppText>
             {hasBegun(game) && (
                 <Well accessible aria-label={`${team.shortName} runs in the first: ${runs}`} style={styles.runs}>
-                    <AppText variant="heading">
+                    <AppText variant="heading" align="center">
                         <Caption>1st </Caption>
                         {runs}
                     </AppText>

@@ -10,6 +10,7 @@ import { selectUnits } from '../../state/preferences/preferencesSlice';
 import { selectWeatherNow } from '../../state/slate/slateSelectors';
 import { PADDING } from '../../styles/metrics';
 import { multiplierText, temperatureText } from '../../utils/formatNumbers';
+import { dotted } from '../../utils/joinParts';
 import { AppText, Caption } from '../common/AppText';
 import { LinkLine } from '../common/LinkLine';
 import { Panel } from '../common/Panel';
@@ -33,6 +34,7 @@ export function ParkPanel({ game, analysis }: ScoredMatchup): ReactNode {
     const now = useAppSelector((state) => selectWeatherNow(state, game));
     const isCramped = useIsCramped();
     const park = parkOf(game);
+    const windCounts = analysis.prediction.factors.some(({ key, effect }) => key === 'windOutKph' && effect !== 0);
     return (
         <Panel title="Park and weather">
             <Row gap={PADDING} wrap={isCramped}>
@@ -40,7 +42,10 @@ export function ParkPanel({ game, analysis }: ScoredMatchup): ReactNode {
                 <View style={styles.readings}>
                     {weather && wind ? (
                         <>
-                            <Reading title={windText(wind, units)} text={windPathText(wind)} />
+                            <Reading
+                                title={windText(wind, units)}
+                                text={dotted(windPathText(wind), !windCounts && 'no effect on the score')}
+                            />
                             <Reading title={temperatureText(weather.tempC, units)} text="forecast for first pitch" />
                         </>
                     ) : (

@@ -76,7 +76,7 @@ export function PriceCheck({ game, chance, quote, onChange, onFocus }: Props): R
                 ]}
             />
             <Caption>The score ranks games. The chance is how often games like this one really stay scoreless.</Caption>
-            <Pair>
+            <Pair widthNeeded={360}>
                 <Segments
                     title="Side"
                     labels={{ NRFI: 'NRFI', YRFI: 'YRFI' }}

@@ -21,7 +21,9 @@ function StarterName({ matchup: { game, analysis }, side }: { matchup: Matchup; 
             <AppText variant="lead" align={align} maxFontSizeMultiplier={1.4}>
                 {starter?.name ?? game.pitcherNames[side] ?? PITCHER_TBD}
             </AppText>
-            <Caption align={align}>{dotted(teamsOf(game)[side].code, starter?.hand && HAND_NAMES[starter.hand])}</Caption>
+            <Caption align={align} maxFontSizeMultiplier={1.4}>
+                {dotted(teamsOf(game)[side].code, starter?.hand && HAND_NAMES[starter.hand])}
+            </Caption>
         </Fill>
     );
 }

@@ -74,5 +74,5 @@ export function TopPlays({ banner }: { banner: Banner }): ReactNode {
 
 const styles = StyleSheet.create({
     banner: { paddingHorizontal: GAP, gap: 8 },
-    record: { marginVertical: -GAP },
+    record: { marginVertical: -GAP, paddingVertical: GAP },
 });

@@ -17,12 +17,12 @@ const LARGEST_TEXT_SCALE = 1.4;
 function SeasonLine({ season, bands }: SeasonRecord): ReactNode {
     const sentences = BANDS.map((band) => `${BAND_NAMES[band]} ${percent(noRunRate(bands[band]))} of ${bands[band].games}`);
     return (
-        <Row gap={4} accessible aria-label={spoken(String(season), ...sentences)}>
+        <Row gap={2} accessible aria-label={spoken(String(season), ...sentences)}>
             <AppText maxFontSizeMultiplier={LARGEST_TEXT_SCALE} style={styles.season}>
                 {season}
             </AppText>
             {BANDS.map((band) => (
-                <Row key={band} gap={3} justify="flex-end" wrap style={styles.cell}>
+                <Row key={band} gap={3} justify="flex-end" wrap style={[styles.cell, band === 'neutral' && styles.wide]}>
                     <AppText bold maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
                         {percent(noRunRate(bands[band]))}
                     </AppText>
@@ -38,10 +38,15 @@ function SeasonLine({ season, bands }: SeasonRecord): ReactNode {
 export function SeasonsTable(): ReactNode {
     return (
         <Panel title="Season by season">
-            <Row gap={4} aria-hidden>
+            <Row gap={2} aria-hidden>
                 <Fill style={styles.season} />
                 {BANDS.map((band) => (
-                    <Caption key={band} align="right" maxFontSizeMultiplier={LARGEST_TEXT_SCALE} style={styles.cell}>
+                    <Caption
+                        key={band}
+                        align="right"
+                        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+                        style={[styles.cell, band === 'neutral' && styles.wide]}
+                    >
                         {BAND_NAMES[band]}
                     </Caption>
                 ))}
@@ -54,6 +59,7 @@ export function SeasonsTable(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    season: { flex: 0.75 },
+    season: { flex: 0.8 },
+    wide: { flex: 1.25 },
     cell: { flex: 1, alignItems: 'baseline', rowGap: 0 },
 });

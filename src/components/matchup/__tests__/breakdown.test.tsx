@@ -85,6 +85,11 @@ describe('park and weather', () => {
         expect(screen.getByLabelText('Wind, top: 12 in, +2.0 points')).toBeVisible();
     });
 
+    it('says so when a wind that rounds to 10 mph is just too light to count', async () => {
+        await openGame({}, { wind: { windSpeedKph: 15.9, windFromDeg: 330 } });
+        expect(screen.getByText('to center field · no effect on the score')).toBeVisible();
+    });
+
     it('has the reading now for a game today', async () => {
         await openGame({}, { wind: { windSpeedKph: 8, windFromDeg: 330 } });
         expect(screen.getByText('Now: 5 mph out, 72°F')).toBeVisible();
@@ -92,7 +97,7 @@ describe('park and weather', () => {
 
     it('acceptance 8: a dome in a strong wind has a wind effect of 0', async () => {
         await openGame({ venueId: VENUE.dome }, { wind: { windSpeedKph: 50, windFromDeg: 179 } });
-        expect(screen.getAllByLabelText(/^Wind, (top|bottom): None, 0.0 points$/)).toHaveLength(2);
+        expect(screen.getAllByLabelText(/^Wind, (top|bottom): —, 0.0 points$/)).toHaveLength(2);
     });
 
     it.each([
