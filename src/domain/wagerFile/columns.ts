@@ -1,5 +1,19 @@
 export type Field =
-    'date' | 'game' | 'away' | 'home' | 'gameNumber' | 'pick' | 'odds' | 'stake' | 'status' | 'setByHand' | 'note' | 'gameId';
+    | 'date'
+    | 'game'
+    | 'away'
+    | 'home'
+    | 'gameNumber'
+    | 'pick'
+    | 'odds'
+    | 'stake'
+    | 'market'
+    | 'winLoss'
+    | 'result'
+    | 'status'
+    | 'setByHand'
+    | 'note'
+    | 'gameId';
 
 /** Where each field is, as an index into a row. */
 export type Columns = Partial<Record<Field, number>>;
@@ -25,12 +39,16 @@ const HEADINGS: [Field, string[]][] = [
             'wager amount',
             'bet size',
             'wagered',
-            'units',
+            'units risked',
             'wager',
             'bet',
+            'units',
         ],
     ],
-    ['status', ['result', 'outcome', 'status', 'w l', 'w l p', 'win loss']],
+    ['market', ['market', 'prop', 'bet', 'bet type', 'type', 'description']],
+    ['winLoss', ['w l', 'w l p', 'win loss']],
+    ['result', ['result', 'outcome']],
+    ['status', ['status']],
     ['setByHand', ['set by hand']],
     ['note', ['note', 'notes', 'comment', 'comments', 'memo']],
     ['gameId', ['game id']],

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
 import { Refusal } from '../../utils/errors';
 import { longDate } from '../../utils/formatDates';
-import { type Day, leagueDayAt, shiftDay } from '../leagueDay';
+import { type Day, shiftDay } from '../leagueDay';
 import type { Reading } from '../wagerLimits';
 
 type Order = 'monthFirst' | 'dayFirst';
@@ -23,7 +23,9 @@ const SPREADSHEET_SERIAL = /^[45]\d{4}(\.\d+)?$/;
 
 const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const TIME = /(T|\s+(at\s+)?)\d{1,2}:\d{2}.*$/i;
-const ZONED_TIME = /^\d{4}-\d{2}-\d{2}[T ](?!00:00)[\d:.]+(Z|[+-]\d{2}:\d{2})$/;
+
+// A time before the league's day turns at 10:00 UTC. Midnight on the dot is only a date that a program has given a time.
+const NIGHT_IN_UTC = /[T\s](?!0?0:00)(0?\d:[\d:.]+( ?am)?|12:[\d:.]+ ?am)\s*(Z|UTC|GMT|(GMT|UTC)?\+00(:?00)?)$/i;
 
 /** "Sun., Sept. 7th, 2025 7:05 PM" becomes "Sep 7 2025". */
 function dateParts(text: string): string {
@@ -63,9 +65,8 @@ function checkedDay(text: string, day: Day | null): Reading<Day> {
     if (text === '') return { problem: 'there is no date.' };
     if (!day) return { problem: `"${text}" is not a whole date. Write dates like 2025-06-01.` };
     // A night game's time in UTC is on the next date, when the same two clubs most often play again.
-    const leagueDay = ZONED_TIME.test(text) && isValid(new Date(text)) ? leagueDayAt(text) : day;
-    if (leagueDay === day) return { value: day };
-    return { problem: `${text} could be the game of ${longDate(leagueDay)} or of ${longDate(day)}. Write the date alone.` };
+    if (!NIGHT_IN_UTC.test(text)) return { value: day };
+    return { problem: `${text} could be the game of ${longDate(shiftDay(day, -1))} or of ${longDate(day)}. Write the date alone.` };
 }
 
 /**

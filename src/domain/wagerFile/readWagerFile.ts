@@ -4,10 +4,11 @@ import { type DecimalMark, decimalMarkOf } from '../numberText';
 import type { WagerResult } from '../wager';
 import { MAX_WAGERS, MESSAGES, type Reading, readNote, readStake } from '../wagerLimits';
 import type { WagerTerms } from '../wagerTerms';
-import { readOddsCell, readPickCell, readResultCell, withoutCurrency } from './cells';
+import { readOddsCell, readResultCell, withoutCurrency } from './cells';
 import { type Field, unusedHeadings } from './columns';
 import { dateReader } from './dates';
 import { type NamedGame, readNamedGame } from './namedGame';
+import { readPickCell } from './picks';
 import { readSheet, type Sheet, type SheetRow } from './sheet';
 import { unguardText } from './textGuard';
 
@@ -44,9 +45,29 @@ interface Conventions {
 // No date, game, pick or number is longer. The cut keeps a stray paragraph out of the patterns and the messages.
 const LONGEST_CELL = 100;
 
+const PROFIT_HEADING = /[+±]|won|net|profit|p.l/i;
+
 function cellOf({ columns }: Sheet, { cells }: SheetRow, field: Field): string {
     const text = unguardText(cells[columns[field] ?? -1] ?? '');
     return field === 'note' ? text : text.slice(0, LONGEST_CELL).normalize('NFKC');
+}
+
+/** A file can have a Result of "0-0" beside a Status of "Void", or a Status of "Settled" beside a Result of "Won". */
+function resultOf(sheet: Sheet, row: SheetRow): WagerResult | null {
+    const read = (field: Field): WagerResult | null => readResultCell(cellOf(sheet, row, field));
+    return read('winLoss') ?? read('result') ?? read('status');
+}
+
+/** "Units" and "Amount" head the stake in some sheets and the profit in others, where every loss is negative. */
+function refuseProfitAsStake(sheet: Sheet): void {
+    const heading = sheet.header[sheet.columns.stake ?? -1] ?? '';
+    const losses = sheet.rows.filter((row) => resultOf(sheet, row) === 'lost');
+    const lossesAreNegative = losses.length > 0 && losses.every((row) => /[-−(]/.test(cellOf(sheet, row, 'stake')));
+    if (lossesAreNegative || PROFIT_HEADING.test(heading)) {
+        throw new Refusal(
+            `The ${heading} column looks like profit, not the amount bet. The file needs a Stake column of amounts over 0.`
+        );
+    }
 }
 
 function readRow(sheet: Sheet, row: SheetRow, { readDate, decimalMark, width }: Conventions): Reading<WagerRow> {
@@ -57,7 +78,7 @@ function readRow(sheet: Sheet, row: SheetRow, { readDate, decimalMark, width }: 
 
     const day = readDate(cell('date'));
     if ('problem' in day) return day;
-    const pick = readPickCell(cell('pick'));
+    const pick = readPickCell(cell('pick'), cell('market'));
     if ('problem' in pick) return pick;
     const odds = readOddsCell(cell('odds'));
     if ('problem' in odds) return { problem: `odds are ${cell('odds') || 'missing'}. ${odds.problem}.` };
@@ -73,7 +94,7 @@ function readRow(sheet: Sheet, row: SheetRow, { readDate, decimalMark, width }: 
             day: day.value,
             game: readNamedGame(clubs, cell('gameNumber'), cell('gameId')),
             terms: { pick: pick.value, oddsAmerican: odds.value, stake: stake.value, note: note.value },
-            result: readResultCell(cell('status')),
+            result: resultOf(sheet, row),
             setByHand: /^(yes|true)$/i.test(cell('setByHand')),
         },
     };
@@ -84,6 +105,7 @@ export function readWagerFile(text: string): WagerFile {
     const sheet = readSheet(text);
     if (sheet.rows.length === 0) throw new Refusal('The file has a header and no wagers.');
     if (sheet.rows.length > MAX_WAGERS) throw new Refusal(MESSAGES.fileTooLong);
+    refuseProfitAsStake(sheet);
 
     const conventions: Conventions = {
         readDate: dateReader(sheet.rows.map((row) => ({ row: row.number, text: cellOf(sheet, row, 'date') }))),

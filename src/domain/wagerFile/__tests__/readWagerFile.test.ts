@@ -24,6 +24,8 @@ describe('layout', () => {
         ['spaces around cells', `${HEADER}\n${ROW}`.replaceAll(',', ' , ')],
         ['other names and case', `DAY,Matchup,Bet,Price,Risk ($),W/L,NOTES\n${ROW}`],
         ['Bet as the stake', `Date,Game,Pick,Odds,Bet,Status,Note\n${ROW}`],
+        ['Wager as the stake beside Units won', `Date,Game,Pick,Odds,Wager,Status,Note,Units\n${ROW},10.42`],
+        ['the score under Result', `Result,${HEADER}\n0-0,${ROW}`],
         ['look-alike columns first', `To Win,Closing Odds,${HEADER}\n99,-500,${ROW}`],
     ])('reads the same wager from a file with %s', (_name, text) => {
         expect(readWagerFile(text)).toMatchObject({ rows: [CLEAN], refused: [] });
@@ -50,6 +52,12 @@ describe('a file is refused whole', () => {
         ['only a header', HEADER, 'The file has a header and no wagers.'],
         ['without a header', ROW, 'No header row was found.'],
         ['without a stake', 'Date,Game,Pick,Odds,To Win\n1,2,3,4,5', 'Row 1: there is no Stake column.'],
+        [
+            'with losses as negative stakes',
+            'Date,Game,Pick,Odds,Units,W/L\n2026-06-19,PIT @ DET,NRFI,-120,-10,L',
+            'The Units column looks like profit',
+        ],
+        ['with a stake headed +/-', 'Date,Game,Pick,Odds,Units (+/-)\n2026-06-19,PIT @ DET,NRFI,-120,8.33', 'looks like profit'],
         ['with a column twice', `${HEADER},Odds\n${ROW},110`, 'Row 1: there are two Odds columns.'],
         ['with a stray quote', `${HEADER}\n"${ROW}\n${ROW}`, 'Row 2: a cell opens a quotation mark'],
         ['not in UTF-8', `${HEADER}\n${ROW} \uFFFD`, 'The file is not UTF-8 text.'],
@@ -84,6 +92,13 @@ describe('dates', () => {
     ])('lets %s further down settle what 04/05/2026 is', (date, day) => {
         expect(fileWith({ date: '04/05/2026' }, { date }).rows[0].day).toBe(day);
     });
+
+    it.each(['2026-06-20 02:10:00 UTC', '2026-06-20T02:10:00+0000', 'Sat, 20 Jun 2026 02:10:00 GMT', '6/20/2026 12:10 AM UTC'])(
+        'does not take the night game of %s for the next day’s',
+        (date) => {
+            expect(fileWith({ date }).refused[0].reason).toMatch('could be the game of June 19 or of June 20');
+        }
+    );
 
     it('names both readings when nothing settles the order', () => {
         expect(() => fileWith({ date: '04/05/2026' })).toThrow(
@@ -122,7 +137,6 @@ describe('cells', () => {
         ['nrfi', 'NRFI'],
         ['No run', 'NRFI'],
         ['Under 0.5', 'NRFI'],
-        ['Yes', 'YRFI'],
         ['o0.5', 'YRFI'],
     ])('reads the pick %s as %s', (pick, expected) => {
         expect(fileWith({ pick }).rows[0].terms.pick).toBe(expected);
@@ -132,10 +146,34 @@ describe('cells', () => {
         ['W', 'won'],
         ['LOSS', 'lost'],
         ['Push', 'void'],
+        ['Void (pitcher change)', 'void'],
         ['pending', null],
         ['P', null],
     ])('reads the status %s as %p', (status, result) => {
         expect(fileWith({ status }).rows[0].result).toBe(result);
+    });
+});
+
+describe('a pick beside a market', () => {
+    const read = (market, pick) =>
+        readWagerFile(`Date,Game,Market,Selection,Odds,Stake\n2026-06-19,PIT @ DET,${market},${pick},-120,10`);
+
+    it.each([
+        ['NRFI', 'Yes', 'NRFI'],
+        ['NRFI', 'No', 'YRFI'],
+        ['Run in the 1st inning?', 'Yes', 'YRFI'],
+        ['1st Inning Total Runs', 'Under 0.5', 'NRFI'],
+        ['Straight', 'NRFI', 'NRFI'],
+    ])('reads "%s: %s" as %s', (market, pick, expected) => {
+        expect(read(market, pick).rows[0].terms.pick).toBe(expected);
+    });
+
+    it.each([
+        ['Ohtani home runs', 'Over 0.5'],
+        ['Tigers 1st inning runs', 'Under 0.5'],
+        ['Extra innings', 'No'],
+    ])('refuses "%s: %s"', (market, pick) => {
+        expect(read(market, pick).refused).toEqual([{ row: 2, reason: `"${market}: ${pick}" is not an NRFI or YRFI pick.` }]);
     });
 });
 
@@ -145,6 +183,7 @@ describe('a bad row', () => {
         [{ odds: '50' }, 'odds are 50. Odds must be ≤ −100 or ≥ +100.'],
         [{ pick: 'Tigers ML', note: 'Skipped the NRFI' }, '"Tigers ML" is not an NRFI or YRFI pick.'],
         [{ pick: 'Under 5' }, '"Under 5" is not an NRFI or YRFI pick.'],
+        [{ pick: 'Yes' }, '"Yes" is not an NRFI or YRFI pick.'],
         [{ stake: '' }, 'the stake is missing. Stake must be more than 0.'],
         [{ note: 'x'.repeat(201) }, 'the note is too long. Note must be 200 characters or fewer.'],
         [{ date: 'Jun 19' }, '"Jun 19" is not a whole date. Write dates like 2025-06-01.'],
