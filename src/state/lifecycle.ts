@@ -51,8 +51,11 @@ export function refreshLive(): AppThunk {
 }
 
 export function resumeApp(): AppThunk {
-    return async (dispatch) => {
-        await Promise.all([dispatch(refreshApp()), dispatch(checkEntitlement())]);
+    return async (dispatch, _getState, { requestsInFlight }) => {
+        dispatch(syncLeagueDay());
+        // A request from before the pause or the outage will fail or bring old news, so it is waited out and not joined.
+        const refreshing = Promise.all(requestsInFlight.values()).then(() => dispatch(refreshApp()));
+        await Promise.all([refreshing, dispatch(checkEntitlement())]);
     };
 }
 

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { isWithinReach } from '../../domain/leagueDay';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { showDay } from '../../state/slate/loadDay';
@@ -23,6 +24,10 @@ export function MatchupPage(): ReactNode {
 
     // Only a link can name a day other than the one shown, so a tap on a card sends no request.
     useEffect(() => void dispatch(showDay(date)), [date, dispatch]);
+
+    // The app opens on today after a night in the background, so another day's game does not stay open.
+    const [openedOn] = useState(today);
+    useLeaveWhen(today !== openedOn && today !== date);
 
     const matchup = matchups?.find(({ game }) => String(game.gamePk) === gamePk);
     if (matchup) return <MatchupDetail matchup={matchup} />;

@@ -44,7 +44,7 @@ function Verdict({ quote, chance, format }: { quote: Quote; chance: number; form
         return <Caption>{/\d/.test(quote.odds) ? odds.problem : 'Type your sportsbook’s price to compare it.'}</Caption>;
     const { text, color } = VERDICTS[judgePrice(odds.value, quote.pick, chance)];
     return (
-        <Caption aria-live="polite">
+        <Caption accessibilityLiveRegion="polite">
             <Caption bold color={color}>
                 {text}
             </Caption>{' '}

@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsPro } from '../../state/entitlement/entitlementSlice';
 import { scoreboardTheme } from '../../styles/theme';
@@ -18,11 +18,7 @@ export function PaywallPage(): ReactNode {
     const isPro = useAppSelector(selectIsPro);
 
     // However Pro arrives, by purchase, restore or a pending payment, the user goes back to where they were.
-    useFocusEffect(
-        useCallback(() => {
-            if (isPro) goBack();
-        }, [isPro])
-    );
+    useLeaveWhen(isPro);
 
     return (
         <ThemeProvider theme={scoreboardTheme}>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { useSingleRun } from '../../hooks/useSingleRun';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { loadLeagueTable, selectLeagueTable } from '../../state/trends/leagueTable';
@@ -14,9 +14,14 @@ export function TeamsView(): ReactNode {
     const dispatch = useAppDispatch();
     const table = useAppSelector(selectLeagueTable);
     const { isRunning, run } = useSingleRun();
+    const isLoading = table === 'loading';
     useFocusEffect(useCallback(() => void dispatch(loadLeagueTable()), [dispatch]));
+    // Also when the table turns to loading, as it does on learning that this season has yet to begin.
+    useEffect(() => {
+        if (isLoading) void dispatch(loadLeagueTable());
+    }, [isLoading, dispatch]);
 
-    if (table === 'loading') return <Spinner label="Loading the season" />;
+    if (isLoading) return <Spinner label="Loading the season" />;
     if (table === 'failed') {
         return (
             <Vacancy title="The season could not be loaded" text="Check your connection and try again.">

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Game } from '../../domain/game';
+import { type Game, isOver } from '../../domain/game';
 import { type Day, seasonOf } from '../../domain/leagueDay';
 import { type Matchup, matchupOf } from '../../domain/matchup';
 import { comingSeason, type SeasonCalendar } from '../../domain/seasonCalendar';
@@ -43,10 +43,10 @@ export function selectLastUpdated(state: RootState, day: Day): string | null {
     return oldest ?? null;
 }
 
-/** The reading now at the park of one of today's games. A reading that could not be refreshed is no longer "now". */
-export function selectWeatherNow(state: RootState, { date, venueId }: Game): Weather | undefined {
+/** The reading now at the park of one of today's games, until it ends. A reading that could not be refreshed is no longer "now". */
+export function selectWeatherNow(state: RootState, { date, venueId, status }: Game): Weather | undefined {
     const isCurrent = date === selectToday(state) && selectIsOnline(state) && !(`weather/${date}` in selectFailures(state));
-    if (!isCurrent) return undefined;
+    if (!isCurrent || isOver({ status })) return undefined;
     return selectEntries(state)[`weather/${date}`]?.data.current.find((reading) => reading.venueId === venueId);
 }
 

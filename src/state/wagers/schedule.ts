@@ -1,6 +1,6 @@
 // The schedule as the wager log needs it. It is asked for by date range, so that no request tells which games were bet.
 import { type Game, isResumption } from '../../domain/game';
-import { type Day, monthOf, shiftDay } from '../../domain/leagueDay';
+import { type Day, monthOf, seasonOf, shiftDay } from '../../domain/leagueDay';
 import { byStartTime } from '../../domain/slateOrder';
 import type { StatsProvider } from '../../services/mlb/statsProvider';
 import { selectEntries } from '../cache/cacheSlice';
@@ -47,14 +47,14 @@ export async function gamesAround(days: Day[], stats: StatsProvider): Promise<Ga
 export function loadRecentGames(): AppThunk<Promise<RecentGames>> {
     return async (_dispatch, getState, { stats }) => {
         const today = selectToday(getState());
-        const fetched = await stats.getGames(shiftDay(today, 1 - PICKER_DAYS), today).catch(() => null);
+        const recent = Array.from({ length: PICKER_DAYS }, (_, back) => shiftDay(today, -back));
+        const earliest = recent.findLast((day) => seasonOf(day) === seasonOf(today)) ?? today;
+        const fetched = await stats.getGames(earliest, today).catch(() => null);
         const gamesOn = (day: Day): Game[] => {
             const listed = fetched ?? selectEntries(getState())[`slate/${day}`]?.data ?? [];
             return listed.filter((game) => game.date === day && !isResumption(game)).sort(byStartTime);
         };
-        const days = Array.from({ length: PICKER_DAYS }, (_, back) => shiftDay(today, -back))
-            .map((day) => ({ day, games: gamesOn(day) }))
-            .filter(({ games }) => games.length > 0);
+        const days = recent.map((day) => ({ day, games: gamesOn(day) })).filter(({ games }) => games.length > 0);
         return { days, isPartial: fetched === null };
     };
 }

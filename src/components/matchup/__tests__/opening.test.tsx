@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { aGame, final } from '../../../../test/builders';
-import { renderApp, tap } from '../../../../test/renderApp';
+import { moveAppTo, renderApp, tap } from '../../../../test/renderApp';
 import { createWorld, scoring } from '../../../../test/world';
 
 it.each([
@@ -38,4 +38,13 @@ it('offers no wager on a resumed game', async () => {
     await renderApp(createWorld({ pro: true, games: [aGame({ resumedFrom: '2026-06-18' })] }), '/game/2026-06-19/1');
     expect(screen.getByText(/This game began on June 18/)).toBeVisible();
     expect(screen.queryByText('Log wager')).toBeNull();
+});
+
+it('gives way to today after a night in the background', async () => {
+    const world = createWorld();
+    await renderApp(world, '/game/2026-06-19/1');
+    await moveAppTo('background');
+    world.setClock('2026-06-20T14:00:00Z');
+    await moveAppTo('active');
+    expect(screen.getByText('Sat, Jun 20')).toBeVisible();
 });

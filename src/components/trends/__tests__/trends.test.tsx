@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { CLUB } from '../../../../test/builders';
 import { choose, renderApp, tap } from '../../../../test/renderApp';
 import { createWorld } from '../../../../test/world';
@@ -54,4 +54,12 @@ it('shows no rates when a month is missing', async () => {
     world.feed.getFirstInnings.mockRejectedValue(new Error('500'));
     await renderApp(world, '/trends?view=teams');
     expect(screen.getByText('The season could not be loaded')).toBeVisible();
+});
+
+it('loads last season when the network comes back in March', async () => {
+    const world = createWorld({ at: '2027-03-10T20:00:00Z', pro: true });
+    world.network.setOnline(false);
+    await renderApp(world, '/trends?view=teams');
+    act(() => world.network.setOnline(true));
+    expect(await screen.findByText(/This is last season, 2026/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { aGame, TODAY } from '../../../../test/builders';
 import { createWorld, launch, openStore } from '../../../../test/world';
-import { refreshApp } from '../../lifecycle';
+import { refreshApp, resumeApp } from '../../lifecycle';
 import { loadDay } from '../../slate/loadDay';
 
 /** The requests of a second launch, after one in the morning. */
@@ -56,6 +56,18 @@ describe('requests', () => {
         world.takeRequests();
         await app.dispatch(refreshApp({ force: true }));
         expect(world.takeRequests()).toEqual(['getGames', 'getTeamBatting']);
+    });
+
+    it('left hanging by an outage are sent again on coming back', async () => {
+        const world = createWorld();
+        let timeOut;
+        world.feed.getGames.mockReturnValueOnce(new Promise((_resolve, reject) => (timeOut = reject)));
+        const app = await openStore(world);
+        app.dispatch(refreshApp());
+        const comingBack = app.dispatch(resumeApp());
+        timeOut(new Error('Timed out'));
+        await comingBack;
+        expect(app.prediction().score).toBe(52);
     });
 
     it('that fail are not retried within a load', async () => {
