@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps, useTheme } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CARD_RADIUS } from '../../styles/metrics';
 import { Caption } from './AppText';
 
@@ -24,9 +25,10 @@ export function Field(props: FieldProps): ReactNode {
 }
 
 export function Problem({ text }: { text?: string }): ReactNode {
+    useAnnouncement(text);
     if (!text) return null;
     return (
-        <Caption color="loss" role="alert" aria-live="polite">
+        <Caption color="loss" role="alert">
             {text}
         </Caption>
     );

@@ -18,7 +18,7 @@ export function Notice({ title, lines = [], icon = 'information-outline', strip,
     return (
         <Row style={[styles.notice, strip && styles.strip, { backgroundColor: usePalette().noticeFill }]}>
             <Glyph name={icon} size={18} color="noticeText" />
-            <Fill style={styles.words} aria-live="polite">
+            <Fill style={styles.words}>
                 {title !== undefined && (
                     <Caption bold color="noticeText">
                         {title}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import type { PlanId } from '../../domain/entitlement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSingleRun } from '../../hooks/useSingleRun';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
@@ -28,6 +29,7 @@ export function Offer(): ReactNode {
     const [result, setResult] = useState<PurchaseResult | RestoreResult>();
     const { isRunning, run } = useSingleRun();
 
+    useAnnouncement(result && STORE_MESSAGES[result]);
     useEffect(() => {
         if (plans === 'loading') void dispatch(loadPlans()).then(setPlans);
     }, [plans, dispatch]);

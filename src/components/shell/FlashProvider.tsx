@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FlashContext } from '../../hooks/useFlash';
 import { CARD_RADIUS, GAP, PADDING, TAB_BAR_HEIGHT } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
@@ -15,9 +16,9 @@ export function FlashProvider({ children }: PropsWithChildren): ReactNode {
     const { bottom } = useSafeAreaInsets();
     const { text } = usePalette();
 
+    useAnnouncement(message);
     useEffect(() => {
         if (message === '') return;
-        AccessibilityInfo.announceForAccessibility(message);
         const timer = setTimeout(() => setMessage(''), SHORTEST_MS + MS_A_CHARACTER * message.length);
         return () => clearTimeout(timer);
     }, [message]);

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import type { Game } from '../../domain/game';
 import { clubsLabel } from '../../domain/teams';
 import type { Wager } from '../../domain/wager';
-import { MESSAGES } from '../../domain/wagerLimits';
 import { useAppDispatch } from '../../hooks/useStore';
 import { logWager } from '../../state/wagers/wagerChanges';
 import { weekdayAndDate } from '../../utils/formatDates';
@@ -28,10 +27,10 @@ function gameText(game: Game): string {
 
 export function NewWager({ fixedGame, start }: Props): ReactNode {
     const dispatch = useAppDispatch();
-    const [game, setGame] = useState(fixedGame);
     const [isPicking, setIsPicking] = useState(false);
     const state = useWagerForm({ ...start, gameDate: fixedGame?.date, gamePk: fixedGame?.gamePk });
-    const { isSubmitted } = useFormState({ control: state.form.control });
+    const { field: picked, fieldState } = useController({ control: state.form.control, name: 'game' });
+    const game = fixedGame ?? picked.value;
     const save = state.form.handleSubmit((terms) => game && state.write(() => dispatch(logWager(game, terms))));
 
     return (
@@ -44,11 +43,11 @@ export function NewWager({ fixedGame, start }: Props): ReactNode {
                     onPress={() => setIsPicking(true)}
                 />
             )}
-            {isSubmitted && !game && <Problem text={MESSAGES.game} />}
+            <Problem text={fieldState.error?.message} />
             <WagerFields state={state} />
             <Problem text={state.problem} />
             <ActionButton label="Save" busy={state.isWriting} onPress={save} />
-            <GamePicker visible={isPicking} onPick={setGame} onClose={() => setIsPicking(false)} />
+            <GamePicker visible={isPicking} onPick={picked.onChange} onClose={() => setIsPicking(false)} />
         </FormFrame>
     );
 }

@@ -20,17 +20,20 @@ const HEIGHT_UNTIL_MEASURED = 400;
 export function SheetFrame({ title, subtitle, onClose, children }: Props): ReactNode {
     const { top, bottom } = useSafeAreaInsets();
     const keyboardHeight = useKeyboardHeight();
-    const room = useWindowDimensions().height - top - PADDING - keyboardHeight;
+    // Android leaves the navigation bar out of the keyboard's height, and slides the padding kept for that bar behind it.
+    const room = useWindowDimensions().height - top - PADDING - (keyboardHeight > 0 ? keyboardHeight + bottom : 0);
     const [contentHeight, setContentHeight] = useState(HEIGHT_UNTIL_MEASURED);
 
     // On iOS a dialog of the root host would open behind the sheet. A host has no height of its own for the sheet to fit.
     return (
         <View style={[styles.sheet, { height: Math.min(contentHeight, room) }]}>
+            {/* On iOS the sheet forces its own frame on a scroll view that comes first, even after that view is reused elsewhere. */}
+            <View collapsable={false} />
             <Portal.Host>
                 <ScrollView nestedScrollEnabled alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
                     <View
                         onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
-                        style={[styles.content, { paddingBottom: PADDING + (keyboardHeight > 0 ? 0 : bottom) }]}
+                        style={[styles.content, { paddingBottom: PADDING + bottom }]}
                     >
                         <Row>
                             <Fill>

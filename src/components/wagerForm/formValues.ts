@@ -1,12 +1,15 @@
 import { z } from 'zod';
+import type { Game } from '../../domain/game';
 import type { OddsFormat } from '../../domain/odds';
 import type { Wager, WagerPick, WagerResult } from '../../domain/wager';
-import { type Reading, readNote, readOdds, readStake, writeStake } from '../../domain/wagerLimits';
+import { MESSAGES, type Reading, readNote, readOdds, readStake, writeStake } from '../../domain/wagerLimits';
 import type { WagerTerms } from '../../domain/wagerTerms';
 import { oddsFieldText } from '../common/OddsField';
 
 /** The form as it is typed. */
 export interface FormValues {
+    /** The game chosen in the picker. Null when the form opened with its game fixed. */
+    game: Game | null;
     pick: WagerPick;
     odds: string;
     stake: string;
@@ -17,6 +20,7 @@ export interface FormValues {
 export function formValuesOf(start: Partial<Wager>, format: OddsFormat): FormValues {
     const { pick = 'NRFI', oddsAmerican, stake, note = '', status = 'pending', overridden } = start;
     return {
+        game: null,
         pick,
         odds: oddsFieldText(oddsAmerican, format),
         stake: stake === undefined ? '' : writeStake(stake),
@@ -34,7 +38,7 @@ function textReadBy<Value>(read: (text: string) => Reading<Value>): z.ZodType<Va
     });
 }
 
-export function formSchema({ oddsAmerican }: Partial<Wager>, format: OddsFormat): z.ZodType<WagerTerms, FormValues> {
+export function formSchema({ gamePk, oddsAmerican }: Partial<Wager>, format: OddsFormat): z.ZodType<WagerTerms, FormValues> {
     // −350 shows as 1.29, which reads back as −345. Odds that were not touched stay as they were.
     const readPrice = (text: string): Reading<number> =>
         oddsAmerican !== undefined && text === oddsFieldText(oddsAmerican, format)
@@ -42,6 +46,7 @@ export function formSchema({ oddsAmerican }: Partial<Wager>, format: OddsFormat)
             : readOdds(text, format);
     return z
         .object({
+            game: z.custom<Game | null>().refine((game) => game !== null || gamePk !== undefined, MESSAGES.game),
             pick: z.enum(['NRFI', 'YRFI']),
             odds: textReadBy(readPrice),
             stake: textReadBy(readStake),

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { ImportPlan } from '../../domain/wagerFile/planImport';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSingleRun } from '../../hooks/useSingleRun';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsPro } from '../../state/entitlement/entitlementSlice';
@@ -22,6 +23,7 @@ export function ImportPage(): ReactNode {
     const { isRunning, run } = useSingleRun();
     const [preview, setPreview] = useState<{ fileName: string; plan: ImportPlan }>();
     const [refusal, setRefusal] = useState<string>();
+    useAnnouncement(refusal);
 
     async function chooseFile(): Promise<void> {
         try {

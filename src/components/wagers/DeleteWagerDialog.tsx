@@ -5,7 +5,9 @@ import { useWrite } from '../../hooks/useWrite';
 import { deleteWager } from '../../state/wagers/wagerChanges';
 import { longDate } from '../../utils/formatDates';
 import { stakeText } from '../../utils/formatNumbers';
+import { dotted } from '../../utils/joinParts';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { gameNumberText } from '../slate/gameWords';
 
 interface Props {
     wager: Wager;
@@ -19,7 +21,7 @@ export function DeleteWagerDialog({ wager, onCancel, onDeleted }: Props): ReactN
     return (
         <ConfirmDialog
             title="Delete this wager?"
-            text={`${wager.pick} on ${wager.gameLabel}, ${longDate(wager.gameDate)}, for ${stakeText(wager.stake)}. This cannot be undone.`}
+            text={`${wager.pick} on ${dotted(wager.gameLabel, gameNumberText(wager))}, ${longDate(wager.gameDate)}, for ${stakeText(wager.stake)}. This cannot be undone.`}
             action="Delete wager"
             problem={problem}
             onConfirm={() => write(() => dispatch(deleteWager(wager.id)))}

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { aWager } from '../../../../test/builders';
 import { choose, renderApp, tap } from '../../../../test/renderApp';
 import { createWorld, openStore } from '../../../../test/world';
@@ -72,6 +72,15 @@ it.each([
     await tap('Clear all wagers');
     await tap(answer);
     expect((await openStore(world)).wagers()).toHaveLength(left);
+});
+
+it('closes a dialog on Android’s back button', async () => {
+    await openSettings();
+    const android = jest.replaceProperty(Platform, 'OS', 'android');
+    await tap('Clear all wagers');
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    android.restore();
+    expect(screen.queryByText('Clear all wagers?')).toBeNull();
 });
 
 it('exports the log after Pro has lapsed', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { aGame, aWager, final } from '../../../../test/builders';
 import { doubleTap, pullToRefresh, renderApp, spokenNames, tap, type, wait } from '../../../../test/renderApp';
 import { createWorld, never, openStore } from '../../../../test/world';
@@ -37,6 +37,13 @@ it('acceptance 10: odds of +50 block the save', async () => {
     await tap('Save');
     expect(screen.getByText('Odds must be ≤ −100 or ≥ +100')).toBeVisible();
     expect(await stored(world)).toEqual([]);
+});
+
+it('reads a blocked save out to a screen reader', async () => {
+    await openForm();
+    await fillIn('120', '200000');
+    await tap('Save');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Stake must be 100,000 or less');
 });
 
 it('says what plus odds and a stake with a decimal comma would win', async () => {
@@ -130,6 +137,15 @@ describe('from the Wagers tab', () => {
         await fillIn();
         await tap('Save');
         expect(await stored(world)).toMatchObject([{ gameDate: '2026-06-10', gameNumber: 2, status: 'lost', profit: -10 }]);
+    });
+
+    it('still has the picked game after the sheet is swiped away', async () => {
+        await openForm({}, '/wagers');
+        await tap('Pick the game');
+        await tap(/^Pirates/);
+        act(() => router.back());
+        await tap('Log wager');
+        expect(screen.getByText('PIT @ DET · Fri, Jun 19')).toBeVisible();
     });
 
     it('offers the saved days while offline', async () => {
