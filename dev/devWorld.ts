@@ -26,16 +26,21 @@ export type Scene = keyof typeof MOMENTS | 'live';
 /** The dev entry's services, and what the dev panel can do to them. */
 export class DevWorld {
     scene: Scene = 'morning';
-    readonly phone = createStandInPhone(() => (this.scene === 'live' ? new Date() : new Date(MOMENTS[this.scene])));
+    /** How far the scene's clock, which keeps running, is from the real one. Null until the first launch. */
+    private clockOffsetMs: number | null = null;
+    readonly phone = createStandInPhone(() => new Date(Date.now() + (this.clockOffsetMs ?? 0)));
 
     constructor() {
         this.phone.files.file = SAMPLE_WAGER_FILE;
     }
 
-    /** The services for a fresh launch. The cache is emptied, since it may hold another scene's answers. */
+    /** The services for a fresh launch. Unless the clock only moves on, the cache is emptied: it may hold the future, or other feeds. */
     async launch(scene: Scene): Promise<Services> {
+        const offset = scene === 'live' ? 0 : Date.parse(MOMENTS[scene]) - Date.now();
+        const onlyMovesOn = this.scene !== 'live' && scene !== 'live' && offset > (this.clockOffsetMs ?? Infinity);
         this.scene = scene;
-        await AsyncStorage.multiRemove(await keysUnder(CACHE_PREFIX, AsyncStorage));
+        this.clockOffsetMs = offset;
+        if (!onlyMovesOn) await AsyncStorage.multiRemove(await keysUnder(CACHE_PREFIX, AsyncStorage));
         // The browser preview has no file system or share sheet.
         const files = Platform.OS === 'web' ? this.phone.files : deviceFiles;
         return { ...this.phone, ...this.feeds(), storage: AsyncStorage, files, newId: randomId };

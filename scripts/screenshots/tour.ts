@@ -54,7 +54,7 @@ async function loggingWagers(phone: PreviewPhone): Promise<void> {
 async function duringFirstInnings(phone: PreviewPhone): Promise<void> {
     await phone.setDevPanel('First innings');
     await phone.openTab('Today');
-    await phone.shoot('today-live', '4 of 6 outs', 1400);
+    await phone.shoot('today-live', 'of 6 outs', 1400);
     await phone.tap(/^Reds at Yankees/);
     await phone.type('Your price', '125');
     await phone.shoot('game', 'Worse than fair');
