@@ -26,7 +26,8 @@ runCommand(async () => {
 
         if (!sources.includes('/index.tsx')) throw new Error(`The ${platform} source map does not list the release entry.`);
         if (fromDev.length > 0) throw new Error(`The ${platform} bundle holds ${fromDev.join(', ')}.`);
-        if (iconSets.length !== 1) throw new Error(`The ${platform} bundle has ${iconSets.length} icon fonts, not one.`);
+        if (iconSets.length !== 1)
+            throw new Error(`The ${platform} bundle has ${iconSets.length} of the vector-icons fonts, not one.`);
         if (megabytes > LARGEST_MB) throw new Error(`The ${platform} bundle is over ${LARGEST_MB} MB.`);
     }
 });
