@@ -56,8 +56,8 @@ async function duringFirstInnings(phone: PreviewPhone): Promise<void> {
     await phone.openTab('Today');
     await phone.shoot('today-live', 'of 6 outs', 1400);
     await phone.tap(/^Reds at Yankees/);
+    await phone.shoot('game', 'Price check');
     await phone.type('Your price', '125');
-    await phone.shoot('game', 'Worse than fair');
     await phone.shoot('game-whole', 'Worse than fair', WHOLE_GAME);
     await phone.tap('Back');
     await phone.openTab('Wagers');

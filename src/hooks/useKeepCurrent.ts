@@ -10,6 +10,9 @@ import { useAppDispatch, useAppSelector } from './useStore';
 // A longer delay overflows and fires at once.
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
+// A timer can fire a moment early, and a check made then would find Pro still running.
+const PAST_EXPIRY_MS = 100;
+
 function useIsInForeground(): boolean {
     const [state, setState] = useState(AppState.currentState);
     useEffect(() => {
@@ -19,7 +22,7 @@ function useIsInForeground(): boolean {
     return state !== 'background';
 }
 
-/** Owns every timer, and the foreground, network and store events. Nothing refreshes in the background. */
+/** Owns the refresh and expiry timers, and the foreground, network and store events. Nothing refreshes in the background. */
 export function useKeepCurrent({ billing, network, now }: Services): void {
     const dispatch = useAppDispatch();
     const isInForeground = useIsInForeground();
@@ -43,7 +46,7 @@ export function useKeepCurrent({ billing, network, now }: Services): void {
 
     useEffect(() => {
         if (!isInForeground || !proEndsAt) return;
-        const delay = Math.min(Date.parse(proEndsAt) - now().getTime(), LONGEST_TIMER_MS);
+        const delay = Math.min(Date.parse(proEndsAt) - now().getTime() + PAST_EXPIRY_MS, LONGEST_TIMER_MS);
         const timer = setTimeout(() => dispatch(checkEntitlement()), delay);
         return () => clearTimeout(timer);
     }, [isInForeground, proEndsAt, now, dispatch]);

@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSingleRun } from '../../hooks/useSingleRun';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
-    loadPlans,
+    askForPlans,
     type PlansResult,
     purchase,
     type PurchaseResult,
@@ -31,7 +31,7 @@ export function Offer(): ReactNode {
 
     useAnnouncement(result && STORE_MESSAGES[result]);
     useEffect(() => {
-        if (plans === 'loading') void dispatch(loadPlans()).then(setPlans);
+        if (plans === 'loading') void dispatch(askForPlans()).then(setPlans);
     }, [plans, dispatch]);
 
     function askStore(request: AppThunk<Promise<PurchaseResult | RestoreResult>>): Promise<void> {

@@ -48,6 +48,11 @@ describe('the order', () => {
         expect(scoresOf(sortSlate(slate, 'time'))).toEqual([3, 2, 1]);
     });
 
+    it('by time keeps a delayed game in its place, however the feed lists it', () => {
+        const slate = [scored(3, { gamePk: 3 }), scored(1, { gamePk: 1 }), scored(2, { gamePk: 2, interruption: 'delayed' })];
+        expect(scoresOf(sortSlate(slate, 'time'))).toEqual([1, 2, 3]);
+    });
+
     it('by score puts a postponed game last', () => {
         expect(scoresOf(sortSlate([scored(70, { status: 'postponed' }), scored(40), scored(60)], 'score'))).toEqual([60, 40, 70]);
     });

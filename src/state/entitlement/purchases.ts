@@ -7,7 +7,7 @@ export type PlansResult = Record<PlanId, Plan> | 'unavailable' | 'unreachable';
 export type PurchaseResult = 'purchased' | 'pending' | 'cancelled' | 'failed';
 export type RestoreResult = 'restored' | 'nothingToRestore' | 'unavailable' | 'unreachable';
 
-export function loadPlans(): AppThunk<Promise<PlansResult>> {
+export function askForPlans(): AppThunk<Promise<PlansResult>> {
     return async (_dispatch, _getState, { billing }) => {
         if (!billing.isAvailable) return 'unavailable';
         return billing.getPlans().catch(() => 'unreachable' as const);

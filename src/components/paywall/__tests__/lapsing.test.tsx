@@ -16,7 +16,7 @@ async function openWithAMinuteLeft() {
 
 async function letTheMinutePass(world) {
     world.setClock(IN_A_MINUTE);
-    await wait(60_000);
+    await wait(61_000);
 }
 
 it('shows a subscriber no lock while the store has yet to answer', async () => {

@@ -40,6 +40,11 @@ it('lists wagers newest first', async () => {
     ]);
 });
 
+it('says which game of a doubleheader a wager is on', async () => {
+    await openLog({ wagers: [aWager({ gameNumber: 2 })] });
+    expect(screen.getByText('Jun 19 · Game 2 · −120 · 10 units')).toBeVisible();
+});
+
 it('shows the lamps on a pending wager', async () => {
     await openLog({ wagers: [aWager()], games: [aGame(live('bottom', 2, 0))] });
     expect(screen.getByText('5 of 6 outs')).toBeVisible();
