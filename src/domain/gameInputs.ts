@@ -1,4 +1,4 @@
-import { scoringRate, starterFirstInnings } from './firstInningRecords';
+import { starterFirstInnings } from './firstInningRecords';
 import { type Game, starterIdsOf, teamIdsOf } from './game';
 import { letsWeatherIn, NEUTRAL_RUN_FACTOR, parkOf, type Roof, roofOf } from './parks';
 import { type Pitcher, type PitcherStats, pitchingRates } from './pitchers';
@@ -28,6 +28,7 @@ export interface DayFigures {
     slate: Game[];
     season: SeasonFigures;
     league: TeamSplits[];
+    leagueFirstInningRate: number | null;
     starters: { pitchers: Pitcher[]; fetchedAt: string } | null;
     forecasts: Weather[];
 }
@@ -58,7 +59,7 @@ export function gatherInputs(game: Game, figures: DayFigures): GameInputs {
         starters: bySide((side) => starterStats(starterIds[side], figures)),
         teams: bySide((side) => teamSplits(teamIdsOf(game)[side], figures)),
         battingLoaded: figures.season.batting !== null,
-        leagueFirstInningRate: scoringRate(figures.season.halves ?? []),
+        leagueFirstInningRate: figures.leagueFirstInningRate,
         runFactor: parkOf(game)?.runFactor ?? NEUTRAL_RUN_FACTOR,
         roof,
         weather,

@@ -48,9 +48,11 @@ function lastSeasonLine(playerId: number | null, { pitchers }: LastSeasonAnswers
     return pitchers?.find((pitcher) => pitcher.playerId === playerId)?.line ?? null;
 }
 
-function lastSeasonOf(inputs: GameInputs, answers: LastSeasonAnswers): LastSeason | null {
-    const { away, home } = bySide((side) => lastSeasonLine(inputs.starterIds[side], answers));
-    const { teams } = answers;
+function lastSeasonOf(
+    inputs: GameInputs,
+    { away, home }: Sides<PitchingLine | null>,
+    teams: TeamTotals[] | null
+): LastSeason | null {
     if (!away || !home || !teams) return null;
     return {
         starters: { away, home },
@@ -62,12 +64,13 @@ function analyse(game: Game, kept: KeptInputs, answers: LastSeasonAnswers, today
     const { inputs } = kept;
     // A game on a day ahead can have nothing newer than this morning's stats.
     const morning = game.date < today ? game.date : today;
-    const lastSeason = lastSeasonOf(inputs, answers);
+    const startersLastSeason = bySide((side) => lastSeasonLine(inputs.starterIds[side], answers));
+    const lastSeason = lastSeasonOf(inputs, startersLastSeason, answers.teams);
     return {
         inputs,
         prediction: predict(game, kept, morning),
         chance: lastSeason && canHaveChance(game) && hasStatsOf(morning, inputs) ? chanceOf(inputs, lastSeason) : null,
-        startersLastSeason: bySide((side) => lastSeasonLine(inputs.starterIds[side], answers)),
+        startersLastSeason,
         newStarter: kept.starterChanged && game.status === 'scheduled',
         takenAfterFirstPitch: kept.takenAfterFirstPitch,
     };

@@ -18,14 +18,19 @@ function distinctIds(pairs: Sides<number | null>[]): number[] {
     return [...new Set(ids)];
 }
 
+/** The day's games whose inputs can still change. */
+export function unfrozenGames(entries: CacheEntries, day: Day): Game[] {
+    const slate = entries[`slate/${day}`]?.data ?? [];
+    return slate.filter((game) => !isResumption(game) && !entries[`inputs/${day}`]?.data[game.gamePk]?.frozen);
+}
+
 /** The starters and weather that the day's scores wait for. A frozen game needs neither, but shows the weather until it ends. */
 export function gameRequests(entries: CacheEntries, day: Day): FeedRequest[] {
     const slate = entries[`slate/${day}`]?.data ?? [];
-    const isFrozen = (game: Game): boolean => entries[`inputs/${day}`]?.data[game.gamePk]?.frozen ?? false;
-    const games = slate.filter((game) => !isResumption(game));
-    const starterIds = distinctIds(games.filter((game) => !isFrozen(game)).map(starterIdsOf));
-    const firstPitches = games
-        .filter((game) => !isFrozen(game) || !isOver(game))
+    const unfrozen = unfrozenGames(entries, day);
+    const starterIds = distinctIds(unfrozen.map(starterIdsOf));
+    const firstPitches = slate
+        .filter((game) => unfrozen.includes(game) || !(isOver(game) || isResumption(game)))
         .flatMap((game) => firstPitchOf(game, slate) ?? []);
     return [startersRequest(day, starterIds), weatherRequest(day, firstPitches)];
 }
