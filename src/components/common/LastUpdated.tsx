@@ -5,9 +5,9 @@ import { selectToday } from '../../state/slate/slateSlice';
 import { localDateAndTime, localTime } from '../../utils/formatDates';
 import { Notice } from './Notice';
 
-export function LastUpdated({ at }: { at: string | null }): ReactNode {
+export function LastUpdated({ at, strip = true }: { at: string | null; strip?: boolean }): ReactNode {
     const today = useAppSelector(selectToday);
     if (!at) return null;
     const when = leagueDayAt(at) === today ? localTime(at, today) : localDateAndTime(at);
-    return <Notice strip icon="cloud-off-outline" title={`Last updated ${when}`} />;
+    return <Notice strip={strip} icon="cloud-off-outline" title={`Last updated ${when}`} />;
 }

@@ -3,8 +3,8 @@ import { type ReactNode, useCallback, useEffect } from 'react';
 import { useSingleRun } from '../../hooks/useSingleRun';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { loadLeagueTable, selectLeagueTable } from '../../state/trends/leagueTable';
-import { localDateAndTime } from '../../utils/formatDates';
 import { ActionButton } from '../common/ActionButton';
+import { LastUpdated } from '../common/LastUpdated';
 import { Notice } from '../common/Notice';
 import { Spinner } from '../common/Spinner';
 import { Vacancy } from '../common/Vacancy';
@@ -36,9 +36,7 @@ export function TeamsView(): ReactNode {
     }
     return (
         <>
-            {table.lastUpdated !== null && (
-                <Notice icon="cloud-off-outline" title={`Last updated ${localDateAndTime(table.lastUpdated)}`} />
-            )}
+            <LastUpdated at={table.lastUpdated} strip={false} />
             {table.isLastSeason && (
                 <Notice lines={[`This is last season, ${table.season}. New figures start after Opening Day.`]} />
             )}

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { CLUB } from '../../../../test/builders';
 import { choose, renderApp, tap } from '../../../../test/renderApp';
-import { createWorld } from '../../../../test/world';
+import { createWorld, launch } from '../../../../test/world';
 
 const TIGERS_SCORED = [
     { gamePk: 9, date: '2026-05-01', teamIds: { away: CLUB.PIT, home: CLUB.DET }, starterIds: {}, runs: { away: 0, home: 1 } },
@@ -62,4 +62,13 @@ it('loads last season when the network comes back in March', async () => {
     await renderApp(world, '/trends?view=teams');
     act(() => world.network.setOnline(true));
     expect(await screen.findByText(/This is last season, 2026/)).toBeVisible();
+});
+
+it('says when the clubs were last updated, without the day if that is today', async () => {
+    const world = createWorld({ pro: true });
+    await launch(world);
+    world.setClock('2026-06-19T21:00:00Z');
+    world.network.setOnline(false);
+    await renderApp(world, '/trends?view=teams');
+    expect(screen.getByText('Last updated 7:00 AM')).toBeVisible();
 });
