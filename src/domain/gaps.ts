@@ -1,3 +1,4 @@
+import { oldestFetch } from '../utils/oldestFetch';
 import type { GameInputs } from './gameInputs';
 import { hasEnoughInnings, hasTooFewGames } from './halfFigures';
 import { type Day, leagueDayAt } from './leagueDay';
@@ -28,8 +29,7 @@ function unloadedStats(inputs: GameInputs): Gap[] {
 
 /** Stats fetched before the given morning. */
 function oldStats({ starters, teams }: GameInputs, morning: Day): Gap[] {
-    const records = [starters.away, starters.home, teams.away, teams.home];
-    const [oldest] = records.flatMap((record) => record?.fetchedAt ?? []).sort();
+    const oldest = oldestFetch([starters.away, starters.home, teams.away, teams.home]);
     const statsDay = oldest ? leagueDayAt(oldest) : morning;
     return statsDay < morning ? [{ kind: 'oldStats', statsDay }] : [];
 }

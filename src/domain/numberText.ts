@@ -1,4 +1,5 @@
 // Numbers as people write them, with either decimal mark.
+import { provenWay } from './provenWay';
 
 export type DecimalMark = '.' | ',';
 
@@ -27,9 +28,5 @@ export function readingsOf(text: string): Record<DecimalMark, number | null> {
 
 /** The decimal mark that these numbers show they use. Null if none shows it, or they disagree. */
 export function decimalMarkOf(texts: string[]): DecimalMark | null {
-    const readings = texts.map(readingsOf);
-    const needsPoint = readings.some((reading) => reading['.'] !== null && reading[','] === null);
-    const needsComma = readings.some((reading) => reading[','] !== null && reading['.'] === null);
-    if (needsPoint === needsComma) return null;
-    return needsPoint ? '.' : ',';
+    return provenWay('.', ',', texts.map(readingsOf));
 }

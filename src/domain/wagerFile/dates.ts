@@ -4,6 +4,7 @@ import { parse } from 'date-fns/parse';
 import { Refusal } from '../../utils/errors';
 import { longDate } from '../../utils/formatDates';
 import { type Day, shiftDay } from '../leagueDay';
+import { provenWay } from '../provenWay';
 import type { Reading } from '../wagerLimits';
 
 type Order = 'monthFirst' | 'dayFirst';
@@ -53,14 +54,6 @@ function readingsOf(text: string): DateReadings {
     return { monthFirst: plain ?? firstFit(parts, PATTERNS.monthFirst), dayFirst: plain ?? firstFit(parts, PATTERNS.dayFirst) };
 }
 
-/** The order that the file's own dates prove, as 6/13 does. Null if none does, or they disagree. */
-function orderOf(dates: DateReadings[]): Order | null {
-    const needsMonthFirst = dates.some(({ monthFirst, dayFirst }) => monthFirst && !dayFirst);
-    const needsDayFirst = dates.some(({ monthFirst, dayFirst }) => dayFirst && !monthFirst);
-    if (needsMonthFirst === needsDayFirst) return null;
-    return needsMonthFirst ? 'monthFirst' : 'dayFirst';
-}
-
 function checkedDay(text: string, day: Day | null): Reading<Day> {
     if (text === '') return { problem: 'there is no date.' };
     if (!day) return { problem: `"${text}" is not a whole date. Write dates like 2025-06-01.` };
@@ -75,7 +68,7 @@ function checkedDay(text: string, day: Day | null): Reading<Day> {
  */
 export function dateReader(cells: { row: number; text: string }[]): (text: string) => Reading<Day> {
     const dates = new Map([...new Set(cells.map(({ text }) => text))].map((text) => [text, readingsOf(text)]));
-    const order = orderOf([...dates.values()]);
+    const order = provenWay('monthFirst', 'dayFirst', [...dates.values()]);
 
     for (const { row, text } of order ? [] : cells) {
         const { monthFirst, dayFirst } = dates.get(text) ?? {};

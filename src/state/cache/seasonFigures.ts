@@ -1,6 +1,7 @@
 import { halvesBefore } from '../../domain/firstInningRecords';
 import { type Day, seasonMonthsThrough, seasonOf } from '../../domain/leagueDay';
 import type { SeasonFigures } from '../../domain/teamSplits';
+import { oldestFetch } from '../../utils/oldestFetch';
 import type { CacheEntries } from './cacheEntries';
 import { type FeedRequest, firstInningsRequest, isMonthClosed, teamBattingRequest } from './feedRequests';
 
@@ -15,12 +16,11 @@ export function seasonFigures(entries: CacheEntries, day: Day): SeasonFigures {
     const months = seasonMonthsThrough(day).map((month) => ({ month, entry: entries[`firstInnings/${month}`] }));
     const played = months.flatMap(({ entry }) => entry?.data.played ?? []);
     const openMonths = months.flatMap(({ month, entry }) => (entry && !isMonthClosed(month, entry) ? entry : []));
-    const [oldest] = [batting, ...openMonths].flatMap((entry) => entry?.fetchedAt ?? []).sort();
     return {
         season,
         batting: batting?.data ?? null,
         // A missing month means no first-inning rates, not rates from the other months.
         halves: months.every(({ entry }) => entry) ? halvesBefore(day, played) : null,
-        fetchedAt: oldest ?? null,
+        fetchedAt: oldestFetch([batting, ...openMonths]),
     };
 }

@@ -5,6 +5,7 @@ import { type Matchup, matchupOf } from '../../domain/matchup';
 import { comingSeason, type SeasonCalendar } from '../../domain/seasonCalendar';
 import type { SlateOrder } from '../../domain/slateOrder';
 import type { Weather } from '../../domain/weather';
+import { oldestFetch } from '../../utils/oldestFetch';
 import { selectEntries, selectFailures } from '../cache/cacheSlice';
 import { seasonRequests } from '../cache/seasonFigures';
 import { selectIsPro } from '../entitlement/entitlementSlice';
@@ -36,11 +37,7 @@ export function selectLastUpdated(state: RootState, day: Day): string | null {
     const { entries, failures } = state.cache;
     if (!selectIsOnline(state) || `slate/${day}` in failures) return entries[`slate/${day}`]?.fetchedAt ?? null;
     const needed = [...seasonRequests(day), ...gameRequests(entries, day)].filter(({ covers }) => covers?.length !== 0);
-    const [oldest] = needed
-        .filter(({ key }) => key in failures)
-        .flatMap(({ key }) => entries[key]?.fetchedAt ?? [])
-        .sort();
-    return oldest ?? null;
+    return oldestFetch(needed.filter(({ key }) => key in failures).map(({ key }) => entries[key]));
 }
 
 /** The reading now at the park of one of today's games, until it ends. A reading that could not be refreshed is no longer "now". */
